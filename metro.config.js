@@ -1,0 +1,12 @@
+const path = require('node:path');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+
+/** Matches every file below a top-level directory of the project. */
+function createDirectoryPattern(directoryName) {
+  const directoryPath = path.join(__dirname, directoryName, path.sep);
+  return new RegExp(`^${directoryPath.replace(/\W/g, '\\$&')}`);
+}
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  resolver: {blockList: ['build', 'server'].map(createDirectoryPattern)},
+});
