@@ -1,0 +1,24 @@
+import type {SqlExecutor} from '@platform/DatabaseDriver';
+
+import {NewerDatabaseError} from './errors';
+import {MIGRATIONS} from './migrations';
+import {runInTransaction} from './runInTransaction';
+
+/** Applies each missing migration in a transaction that also sets `user_version`. */
+export async function applyMigrations(executor: SqlExecutor): Promise<void> {
+  const [row] = await executor.execute<{user_version: number}>('PRAGMA user_version');
+  const schemaVersion = row?.user_version ?? 0;
+  if (schemaVersion > MIGRATIONS.length) {
+    throw new NewerDatabaseError(schemaVersion, MIGRATIONS.length);
+  }
+
+  for (const {version, statements} of MIGRATIONS.slice(schemaVersion)) {
+    await runInTransaction(executor, async () => {
+      for (const statement of statements) {
+        await executor.execute(statement);
+      }
+      // PRAGMA statements accept no bound parameters.
+      await executor.execute(`PRAGMA user_version = ${version}`);
+    });
+  }
+}

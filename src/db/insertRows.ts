@@ -1,0 +1,27 @@
+import {splitIntoBatches} from '@domain/splitIntoBatches';
+import type {SqlExecutor, SqlValue} from '@platform/DatabaseDriver';
+
+// Keeps a statement far below SQLite's limit of 32,766 bound parameters.
+const ROWS_PER_STATEMENT = 250;
+
+/** Returns one `?` per value, separated by commas. */
+export function createPlaceholders(values: readonly SqlValue[]): string {
+  return values.map(() => '?').join(', ');
+}
+
+/** Inserts many rows per statement. `createSql` receives the placeholders of the VALUES clause. */
+export async function insertRows(
+  executor: SqlExecutor,
+  createSql: (valuesClause: string) => string,
+  rows: SqlValue[][],
+): Promise<void> {
+  const rowPlaceholders = `(${createPlaceholders(rows[0] ?? [])})`;
+  for (const batch of splitIntoBatches(rows, ROWS_PER_STATEMENT)) {
+    await executor.execute(createSql(batch.map(() => rowPlaceholders).join(', ')), batch.flat());
+  }
+}
+
+/** A local write is pending by default. A sync merge passes false for what the server has. */
+export interface UpsertOptions {
+  isPending?: boolean;
+}

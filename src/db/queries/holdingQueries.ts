@@ -1,0 +1,129 @@
+import type {CurrencyTotal} from '@domain/ledger/container';
+import {createHolding, type Holding, type SignedHolding} from '@domain/ledger/holding';
+import type {Transaction} from '@domain/ledger/transaction';
+import type {SqlExecutor} from '@platform/DatabaseDriver';
+
+import {createPlaceholders, insertRows} from '../insertRows';
+import {DENOMINATION_COLUMNS, type DenominationRow, toDenomination} from './denominationQueries';
+
+export function selectSignedHoldings(
+  executor: SqlExecutor,
+  containerIds: string[],
+): Promise<SignedHolding[]> {
+  return executor.execute(
+    `SELECT container_id AS containerId, denomination_id AS denominationId,
+       signed_count AS signedCount
+     FROM holdings
+     WHERE container_id IN (${createPlaceholders(containerIds)}) AND signed_count != 0
+     ORDER BY container_id, denomination_id`,
+    containerIds,
+  );
+}
+
+/** Bills before coins, by descending value. */
+export async function selectHoldings(
+  executor: SqlExecutor,
+  containerId: string,
+): Promise<Holding[]> {
+  const rows = await executor.execute<DenominationRow & {signedCount: number}>(
+    `SELECT ${DENOMINATION_COLUMNS}, signed_count AS signedCount
+     FROM holdings JOIN denominations ON id = denomination_id
+     WHERE container_id = ? AND signed_count != 0
+     ORDER BY kind, value_minor DESC`,
+    [containerId],
+  );
+  return rows.map(({signedCount, ...row}) => createHolding(toDenomination(row), signedCount));
+}
+
+interface ContainerTotalRow extends CurrencyTotal {
+  containerId: string;
+  minSignedCount: number;
+}
+
+/** One row per container and currency that has a count or a shortfall. */
+export function selectContainerTotals(executor: SqlExecutor): Promise<ContainerTotalRow[]> {
+  return executor.execute(
+    `SELECT container_id AS containerId, currency_code AS currencyCode,
+       SUM(MAX(signed_count, 0) * value_minor) AS totalMinor, MIN(signed_count) AS minSignedCount
+     FROM holdings JOIN denominations ON id = denomination_id
+     WHERE signed_count != 0
+     GROUP BY container_id, currency_code`,
+  );
+}
+
+export function applyHoldingChanges(
+  executor: SqlExecutor,
+  changes: SignedHolding[],
+): Promise<void> {
+  return insertRows(
+    executor,
+    values => `
+      INSERT INTO holdings (container_id, denomination_id, signed_count) VALUES ${values}
+      ON CONFLICT (container_id, denomination_id)
+      DO UPDATE SET signed_count = signed_count + excluded.signed_count`,
+    changes.map(change => [change.containerId, change.denominationId, change.signedCount]),
+  );
+}
+
+export async function deleteHoldings(executor: SqlExecutor, containerId: string): Promise<void> {
+  await executor.execute('DELETE FROM holdings WHERE container_id = ?', [containerId]);
+}
+
+type RecountRow = Pick<Transaction, 'id' | 'createdAt' | 'occurredAt'>;
+
+export async function selectLatestRecount(
+  executor: SqlExecutor,
+  containerId: string,
+  currencyCode: string,
+): Promise<RecountRow | null> {
+  const [row] = await executor.execute<RecountRow>(
+    `SELECT id, created_at AS createdAt, occurred_at AS occurredAt FROM transactions
+     WHERE target_container_id = ? AND currency_code = ? AND type = 'recount' AND undone = 0
+     ORDER BY created_at DESC, id DESC LIMIT 1`,
+    [containerId, currencyCode],
+  );
+  return row ?? null;
+}
+
+/**
+ * Recomputes a live container's holdings in one currency: what its latest non-undone recount
+ * counted, plus the non-undone transactions created after that recount.
+ */
+export async function rebuildHoldings(
+  executor: SqlExecutor,
+  containerId: string,
+  currencyCode: string,
+): Promise<void> {
+  const recount = await selectLatestRecount(executor, containerId, currencyCode);
+  await executor.execute(
+    `DELETE FROM holdings
+     WHERE container_id = ?
+       AND denomination_id IN (SELECT id FROM denominations WHERE currency_code = ?)`,
+    [containerId, currencyCode],
+  );
+  await executor.execute(
+    `INSERT INTO holdings (container_id, denomination_id, signed_count)
+     SELECT container_id, denomination_id,
+       SUM(sign * IIF(direction = 'sourceToTarget', quantity, -quantity))
+     FROM container_transactions AS entry
+     CROSS JOIN transaction_lines ON transaction_id = entry.id
+     WHERE container_id = ? AND currency_code = ? AND undone = 0
+       AND (created_at, entry.id) >= (?, ?)
+       AND (type != 'recount' OR direction = 'sourceToTarget')
+     GROUP BY denomination_id`,
+    [containerId, currencyCode, recount?.createdAt ?? '', recount?.id ?? ''],
+  );
+}
+
+/** Recomputes the holdings of every live container. It reads every transaction. */
+export async function rebuildAllHoldings(executor: SqlExecutor): Promise<void> {
+  await executor.execute('DELETE FROM holdings');
+  const rows = await executor.execute<{containerId: string; currencyCode: string}>(
+    `SELECT DISTINCT container_id AS containerId, currency_code AS currencyCode
+     FROM container_transactions
+     WHERE container_id IN (SELECT id FROM containers WHERE deleted_at IS NULL)`,
+  );
+  for (const {containerId, currencyCode} of rows) {
+    await rebuildHoldings(executor, containerId, currencyCode);
+  }
+}
