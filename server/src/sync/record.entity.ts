@@ -4,7 +4,12 @@ import {bigintTransformer} from '../database/bigint.transformer';
 import {RECORD_STATES, type RecordState} from './record-version';
 
 @Entity('records')
-@Index('records_account_id_cursor_idx', ['accountId', 'cursor'], {unique: true})
+// Every row satisfies the predicate. It keeps lookups by id on the primary key: for an account
+// missing from its statistics, the planner would scan the account through this smaller index.
+@Index('records_account_id_cursor_idx', ['accountId', 'cursor'], {
+  unique: true,
+  where: 'cursor > 0',
+})
 export class RecordEntity {
   @PrimaryColumn('uuid', {name: 'account_id'})
   @ForeignKey(() => AccountEntity, {name: 'records_account_id_fkey', onDelete: 'CASCADE'})

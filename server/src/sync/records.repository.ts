@@ -60,10 +60,16 @@ export class RecordsRepository {
     accountId: string,
     recordIds: string[],
   ): Promise<Map<string, StoredVersion>> {
+    // LIMIT forces one primary-key lookup per id. With `id = ANY($2)`, the planner scans the whole
+    // account whenever its statistics underestimate it, as they do during a first sync.
     const versions = await transaction.query<StoredVersion[]>(
-      `SELECT id, state, updated_at AS "updatedAt", octet_length(ciphertext) AS "byteCount"
-       FROM records
-       WHERE account_id = $1 AND id = ANY($2)`,
+      `SELECT stored.*
+       FROM unnest($2::uuid[]) AS pushed_id, LATERAL (
+         SELECT id, state, updated_at AS "updatedAt", octet_length(ciphertext) AS "byteCount"
+         FROM records
+         WHERE account_id = $1 AND id = pushed_id
+         LIMIT 1
+       ) AS stored`,
       [accountId, recordIds],
     );
     return new Map(versions.map(version => [version.id, version]));
@@ -76,11 +82,15 @@ export class RecordsRepository {
     records: SyncRecord[],
     firstCursor: bigint,
   ): Promise<void> {
+    // The driver sends a Buffer parameter as binary but an array parameter as text, which takes
+    // PostgreSQL as long to parse as the insert itself.
+    const ciphertextPlaceholders = records.map((_record, index) => `$${index + 6}`).join(', ');
     await transaction.query(
       `INSERT INTO records (account_id, id, cursor, state, updated_at, ciphertext)
-       SELECT $1, id, $2 + ordinality - 1, state, updated_at, decode(ciphertext, 'base64')
-       FROM unnest($3::uuid[], $4::record_state[], $5::text[], $6::text[])
-         WITH ORDINALITY AS batch (id, state, updated_at, ciphertext, ordinality)
+       SELECT $1, id, $2 + ordinality - 1, state, updated_at, ciphertext
+       FROM unnest(
+         $3::uuid[], $4::record_state[], $5::text[], ARRAY[${ciphertextPlaceholders}]::bytea[]
+       ) WITH ORDINALITY AS batch (id, state, updated_at, ciphertext, ordinality)
        ON CONFLICT (account_id, id) DO UPDATE SET
          cursor = excluded.cursor,
          state = excluded.state,
@@ -92,7 +102,7 @@ export class RecordsRepository {
         records.map(record => record.id),
         records.map(record => record.state),
         records.map(record => record.updatedAt),
-        records.map(record => record.ciphertext),
+        ...records.map(record => Buffer.from(record.ciphertext, 'base64')),
       ],
     );
   }

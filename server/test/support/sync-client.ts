@@ -1,3 +1,4 @@
+import {type IncomingMessage, request} from 'node:http';
 import type {RegisterDeviceResponseDto} from '../../src/devices/devices.dto';
 import type {SyncPageDto, SyncRecord} from '../../src/sync/sync.dto';
 
@@ -12,36 +13,20 @@ export class ResponseStatusError extends Error {
   }
 }
 
-async function fetchJson<Result>(url: string, token?: string, body?: object): Promise<Result> {
-  const response = await fetch(url, {
-    method: body ? 'POST' : 'GET',
-    headers: {'Content-Type': 'application/json', ...(token && {Authorization: `Bearer ${token}`})},
-    body: JSON.stringify(body),
-    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
-  });
-  if (!response.ok) {
-    throw new ResponseStatusError(response.status, await response.text());
-  }
-  return (await response.json()) as Result;
-}
-
 /** A device that keeps its cursor between requests, as the app does. */
 export class SyncClient {
-  cursor?: string;
+  token = '';
+  /** The total time from sending a request to its last response byte; excludes JSON conversion. */
+  totalResponseTimeMs = 0;
+  private cursor?: string;
 
-  private constructor(
-    private readonly serverUrl: string,
-    readonly token: string,
-  ) {}
+  private constructor(private readonly serverUrl: string) {}
 
   static async registerDevice(serverUrl: string, authKey: string): Promise<SyncClient> {
+    const client = new SyncClient(serverUrl);
     const body = {authKey, shouldCreateAccount: true};
-    const {token} = await fetchJson<RegisterDeviceResponseDto>(
-      `${serverUrl}/devices`,
-      undefined,
-      body,
-    );
-    return new SyncClient(serverUrl, token);
+    client.token = (await client.fetchJson<RegisterDeviceResponseDto>('/devices', body)).token;
+    return client;
   }
 
   pushRecords(records: SyncRecord[]): Promise<SyncPageDto> {
@@ -60,8 +45,31 @@ export class SyncClient {
   }
 
   private async fetchPage(path: string, body?: object): Promise<SyncPageDto> {
-    const page = await fetchJson<SyncPageDto>(this.serverUrl + path, this.token, body);
+    const page = await this.fetchJson<SyncPageDto>(path, body);
     this.cursor = page.isResetRequired ? undefined : page.cursor;
     return page;
+  }
+
+  private async fetchJson<Result>(path: string, body?: object): Promise<Result> {
+    const requestBytes = body && Buffer.from(JSON.stringify(body));
+    const startTime = performance.now();
+    const response = await new Promise<IncomingMessage>((resolve, reject) => {
+      const options = {
+        method: body ? 'POST' : 'GET',
+        headers: {'Content-Type': 'application/json', Authorization: `Bearer ${this.token}`},
+        signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+      };
+      request(this.serverUrl + path, options, resolve)
+        .on('error', reject)
+        .end(requestBytes);
+    });
+    const chunks = (await response.toArray()) as Buffer[];
+    this.totalResponseTimeMs += performance.now() - startTime;
+
+    const responseText = Buffer.concat(chunks).toString();
+    if (response.statusCode && response.statusCode >= 400) {
+      throw new ResponseStatusError(response.statusCode, responseText);
+    }
+    return JSON.parse(responseText) as Result;
   }
 }

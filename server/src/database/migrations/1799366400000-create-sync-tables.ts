@@ -28,7 +28,8 @@ export class CreateSyncTables1799366400000 implements MigrationInterface {
         ciphertext bytea NOT NULL,
         PRIMARY KEY (account_id, id)
       );
-      CREATE UNIQUE INDEX records_account_id_cursor_idx ON records (account_id, cursor);
+      CREATE UNIQUE INDEX records_account_id_cursor_idx ON records (account_id, cursor)
+        WHERE cursor > 0;
 
       -- Ciphertext is incompressible, and EXTERNAL skips the compression attempt.
       ALTER TABLE records ALTER COLUMN ciphertext SET STORAGE EXTERNAL;
