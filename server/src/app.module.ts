@@ -3,7 +3,6 @@ import {ConfigModule} from '@nestjs/config';
 import {APP_FILTER, APP_GUARD, APP_PIPE} from '@nestjs/core';
 import {ThrottlerModule} from '@nestjs/throttler';
 import {TypeOrmModule} from '@nestjs/typeorm';
-import {LoggerModule} from 'nestjs-pino';
 import {ZodValidationPipe} from 'nestjs-zod';
 import {AccountsModule} from './accounts/accounts.module';
 import {TokenGuard} from './auth/token.guard';
@@ -12,7 +11,6 @@ import {createDatabaseOptions} from './database/database.options';
 import {DevicesModule} from './devices/devices.module';
 import {ApiExceptionFilter} from './errors/api-exception.filter';
 import {HealthModule} from './health/health.module';
-import {createLoggerOptions} from './logging/logger.options';
 import {RateLimitGuard} from './rate-limit/rate-limit.guard';
 import {createRateLimitOptions} from './rate-limit/rate-limit.options';
 import {SyncModule} from './sync/sync.module';
@@ -22,7 +20,6 @@ const inject = [environmentConfig.KEY];
 @Module({
   imports: [
     ConfigModule.forRoot({isGlobal: true, load: [environmentConfig]}),
-    LoggerModule.forRootAsync({inject, useFactory: createLoggerOptions}),
     TypeOrmModule.forRootAsync({inject, useFactory: createDatabaseOptions}),
     ThrottlerModule.forRootAsync({inject, useFactory: createRateLimitOptions}),
     AccountsModule,

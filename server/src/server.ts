@@ -1,12 +1,14 @@
 import type {Server} from 'node:http';
 import type {AddressInfo} from 'node:net';
+import {Logger} from '@nestjs/common';
 import {NestFactory} from '@nestjs/core';
 import type {NestExpressApplication} from '@nestjs/platform-express';
 import type {NextFunction, Request, RequestHandler, Response} from 'express';
 import helmet from 'helmet';
-import {Logger} from 'nestjs-pino';
 import {AppModule} from './app.module';
 import {type Environment, environmentConfig} from './config/environment.config';
+import {createLogger} from './logging/create-logger';
+import {logRequest} from './logging/log-request.middleware';
 import {MAX_REQUEST_BYTES} from './sync/sync.constants';
 
 function disableCaching(_request: Request, response: Response, next: NextFunction): void {
@@ -26,9 +28,10 @@ function closeConnectionsOnShutdown(httpServer: Server): RequestHandler {
 
 export function configureApp(app: NestExpressApplication): void {
   const environment = app.get<Environment>(environmentConfig.KEY);
-  app.useLogger(app.get(Logger));
+  app.useLogger(createLogger(environment));
   app.set('trust proxy', environment.TRUSTED_PROXIES);
   app.set('etag', false);
+  app.use(logRequest);
   // The header middleware precedes the body parser so that parser errors carry the headers too.
   app.use(helmet(), disableCaching, closeConnectionsOnShutdown(app.getHttpServer()));
   app.useBodyParser('json', {limit: MAX_REQUEST_BYTES});
@@ -44,6 +47,6 @@ export async function startServer(): Promise<NestExpressApplication> {
   const environment = app.get<Environment>(environmentConfig.KEY);
   const httpServer = await app.listen(environment.PORT, environment.HOST);
   const {port} = httpServer.address() as AddressInfo;
-  app.get(Logger).log(`Listening on port ${port}`, 'Server');
+  Logger.log(`Listening on port ${port}`, 'Server');
   return app;
 }

@@ -42,9 +42,7 @@ describe('log of a registration, a push and a failed query', () => {
   afterAll(stopServer);
 
   it('holds the method, path and status of a request', () => {
-    expect(server.output).toContain(
-      '"req":{"method":"POST","path":"/sync"},"res":{"statusCode":200}',
-    );
+    expect(server.output).toContain('"method":"POST","path":"/sync","statusCode":200');
   });
 
   it('holds the cause of the failure', () => {

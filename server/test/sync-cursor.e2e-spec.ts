@@ -4,18 +4,21 @@ import {setUpTestApp} from './support/test-app';
 const {executeSql, registerDevice} = setUpTestApp();
 
 describe('pages', () => {
-  it('returns an empty page for a new account', async () => {
-    const device = await registerDevice();
+  it.each([undefined, '1969-01-01T00:00:00Z'])(
+    'returns an empty page for a new account since %s',
+    async since => {
+      const device = await registerDevice();
 
-    const {body: page} = await device.pullPage().expect(200);
+      const {body: page} = await device.pullPage(since).expect(200);
 
-    expect(page).toEqual({
-      records: [],
-      cursor: '1970-01-01T00:00:00.000000Z',
-      hasMore: false,
-      isResetRequired: false,
-    });
-  });
+      expect(page).toEqual({
+        records: [],
+        cursor: '1970-01-01T00:00:00.000000Z',
+        hasMore: false,
+        isResetRequired: false,
+      });
+    },
+  );
 
   it('returns every record unchanged and in push order without since', async () => {
     const device = await registerDevice();
@@ -27,7 +30,7 @@ describe('pages', () => {
     expect(page.records).toEqual(records);
   });
 
-  it('answers a push with the same page as a pull', async () => {
+  it("answers a push after another device's with the same page as a pull", async () => {
     const device = await registerDevice();
     const otherDevice = await registerDevice(device.authKey);
     const [knownRecord, remoteRecord, pushedRecord] = buildRecords(3);
@@ -37,6 +40,17 @@ describe('pages', () => {
     const {body: page} = await device.pushRecords([pushedRecord], cursor).expect(200);
 
     expect(page.records).toEqual([remoteRecord, pushedRecord]);
+    expect(page).toEqual((await device.pullPage(cursor)).body);
+  });
+
+  it("answers an up-to-date device's push with the same page as a pull", async () => {
+    const device = await registerDevice();
+    const [knownRecord, ...newRecords] = buildRecords(3);
+    const {cursor} = (await device.pushRecords([knownRecord])).body;
+
+    const {body: page} = await device.pushRecords([knownRecord, ...newRecords], cursor);
+
+    expect(page.records).toEqual(newRecords);
     expect(page).toEqual((await device.pullPage(cursor)).body);
   });
 

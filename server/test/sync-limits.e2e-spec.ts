@@ -11,9 +11,9 @@ describe('request limits', () => {
   ])('accepts %s', async (_description, recordCount, byteCount) => {
     const device = await registerDevice();
 
-    const {body: page} = await device.pushRecords(buildRecords(recordCount, byteCount));
+    await device.pushRecords(buildRecords(recordCount, byteCount)).expect(200);
 
-    expect(page.records).toHaveLength(recordCount);
+    expect((await device.pullPage()).body.records).toHaveLength(recordCount);
   });
 
   it.each([

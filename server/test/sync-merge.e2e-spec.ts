@@ -30,9 +30,9 @@ describe('merge', () => {
       const {device, storedRecord} = await createStoredRecord(storedState);
       const pushedRecord = buildRecord({id: storedRecord.id, state, updatedAt: TIMES[time]});
 
-      const {body: page} = await device.pushRecords([pushedRecord]);
+      await device.pushRecords([pushedRecord]).expect(200);
 
-      expect(page.records).toEqual([pushedRecord]);
+      expect((await device.pullPage()).body.records).toEqual([pushedRecord]);
     },
   );
 
@@ -50,9 +50,9 @@ describe('merge', () => {
       const {device, storedRecord} = await createStoredRecord(storedState);
       const pushedRecord = buildRecord({id: storedRecord.id, state, updatedAt: TIMES[time]});
 
-      const {body: page} = await device.pushRecords([pushedRecord]);
+      await device.pushRecords([pushedRecord]).expect(200);
 
-      expect(page.records).toEqual([storedRecord]);
+      expect((await device.pullPage()).body.records).toEqual([storedRecord]);
     },
   );
 

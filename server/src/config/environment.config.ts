@@ -22,7 +22,7 @@ const environmentSchema = z.object({
   DEVICE_REQUESTS_PER_MINUTE: positiveIntegerSchema.default(1200),
   REGISTRATIONS_PER_MINUTE: positiveIntegerSchema.default(20),
   ACCOUNT_QUOTA_BYTES: positiveIntegerSchema.default(GIBIBYTE),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  LOG_LEVEL: z.enum(['info', 'warn', 'error', 'silent']).default('info'),
 });
 
 export type Environment = z.infer<typeof environmentSchema>;

@@ -55,7 +55,8 @@ export class ApiExceptionFilter implements ExceptionFilter {
   catch(exception: unknown, host: ArgumentsHost): void {
     const body = describeException(exception);
     if (body.code === 'internalError') {
-      this.logger.error(exception);
+      // Only the stack is logged: the properties of a query error hold the request's values.
+      this.logger.error(exception instanceof Error ? exception.stack : String(exception));
     }
     host.switchToHttp().getResponse<Response>().status(STATUS_BY_ERROR_CODE[body.code]).json(body);
   }

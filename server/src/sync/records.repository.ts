@@ -12,7 +12,7 @@ interface RecordRow extends RecordVersion {
 /** The outer join yields one row with null record columns when the page is empty. */
 type PageRow = {latestCursor: string} & (RecordRow | {id: null});
 
-interface RecordPage {
+export interface RecordPage {
   records: SyncRecord[];
   cursor: bigint;
   hasMore: boolean;

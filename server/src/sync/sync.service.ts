@@ -7,12 +7,19 @@ import {DevicesRepository} from '../devices/devices.repository';
 import {AccountQuotaExceededError, InvalidTokenError} from '../errors/api.errors';
 import {formatCursor, getNextCursor} from './cursor';
 import {planMerge} from './merge';
-import {RecordsRepository} from './records.repository';
+import {type RecordPage, RecordsRepository} from './records.repository';
 import {MAX_PAGE_RECORD_COUNT} from './sync.constants';
 import type {SyncPageDto, SyncRecord} from './sync.dto';
 
-function createEmptyPage(cursor: bigint): SyncPageDto {
-  return {records: [], cursor: formatCursor(cursor), hasMore: false, isResetRequired: false};
+/** `records` are all of the account's records after `previousCursor`, up to `latestCursor`. */
+interface MergeResult {
+  records: SyncRecord[];
+  previousCursor: bigint;
+  latestCursor: bigint;
+}
+
+function createEmptyMergeResult(latestCursor: bigint): MergeResult {
+  return {records: [], previousCursor: latestCursor, latestCursor};
 }
 
 @Injectable()
@@ -32,24 +39,29 @@ export class SyncService {
     pushedRecords: SyncRecord[] = [],
   ): Promise<SyncPageDto> {
     if (since > device.highestIssuedCursor) {
-      return {...createEmptyPage(device.accountLatestCursor), isResetRequired: true};
+      const cursor = formatCursor(device.accountLatestCursor);
+      return {records: [], cursor, hasMore: false, isResetRequired: true};
     }
-    if (pushedRecords.length > 0) {
-      await this.dataSource.transaction(transaction =>
-        this.mergeRecords(transaction, device.accountId, pushedRecords),
-      );
-    } else if (since === device.accountLatestCursor) {
-      // Most requests are idle polls, which need no query beyond authentication.
-      return createEmptyPage(since);
+
+    const mergeResult =
+      pushedRecords.length === 0
+        ? createEmptyMergeResult(device.accountLatestCursor)
+        : await this.dataSource.transaction(transaction =>
+            this.mergeRecords(transaction, device.accountId, pushedRecords),
+          );
+    const page = await this.getPage(device.accountId, since, mergeResult);
+
+    if (page.cursor > device.highestIssuedCursor) {
+      await this.devicesRepository.advanceIssuedCursor(device.id, page.cursor);
     }
-    return this.issuePage(device, since);
+    return {...page, cursor: formatCursor(page.cursor), isResetRequired: false};
   }
 
   private async mergeRecords(
     transaction: EntityManager,
     accountId: string,
     pushedRecords: SyncRecord[],
-  ): Promise<void> {
+  ): Promise<MergeResult> {
     // The row lock makes pushes commit in cursor order, so that no reader skips a slower one.
     const account = await this.accountsRepository.lockAccount(transaction, {id: accountId});
     if (!account) {
@@ -63,7 +75,7 @@ export class SyncService {
     );
     const {newerRecords, addedByteCount} = planMerge(pushedRecords, storedVersions);
     if (newerRecords.length === 0) {
-      return;
+      return createEmptyMergeResult(account.latestCursor);
     }
 
     const storedByteCount = account.storedByteCount + BigInt(addedByteCount);
@@ -72,25 +84,28 @@ export class SyncService {
     }
 
     const firstCursor = getNextCursor(account.latestCursor, new Date());
+    const latestCursor = firstCursor + BigInt(newerRecords.length - 1);
     await this.recordsRepository.upsertRecords(transaction, accountId, newerRecords, firstCursor);
     await this.accountsRepository.updateAccount(transaction, accountId, {
-      latestCursor: firstCursor + BigInt(newerRecords.length - 1),
+      latestCursor,
       storedByteCount,
     });
+    return {records: newerRecords, previousCursor: account.latestCursor, latestCursor};
   }
 
-  private async issuePage(device: AuthenticatedDevice, since: bigint): Promise<SyncPageDto> {
-    const page = await this.recordsRepository.findPage(
-      device.accountId,
-      since,
-      MAX_PAGE_RECORD_COUNT,
-    );
+  private async getPage(
+    accountId: string,
+    since: bigint,
+    mergeResult: MergeResult,
+  ): Promise<RecordPage> {
+    // An up-to-date device lacks only what this request stored, so its page needs no query.
+    if (since === mergeResult.previousCursor) {
+      return {records: mergeResult.records, cursor: mergeResult.latestCursor, hasMore: false};
+    }
+    const page = await this.recordsRepository.findPage(accountId, since, MAX_PAGE_RECORD_COUNT);
     if (!page) {
       throw new InvalidTokenError();
     }
-    if (page.cursor > device.highestIssuedCursor) {
-      await this.devicesRepository.advanceIssuedCursor(device.id, page.cursor);
-    }
-    return {...page, cursor: formatCursor(page.cursor), isResetRequired: false};
+    return page;
   }
 }
