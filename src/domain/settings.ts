@@ -9,7 +9,7 @@ export interface Settings {
   appearance: Appearance;
   language: Language | 'system';
   areAmountsHidden: boolean;
-  /** Where the bottom bar's centre button opens the Count screen. */
+  /** Where the bottom bar's center button opens the Count screen. */
   lastCount: {containerId: string; type: 'add' | 'remove' | 'transfer'} | null;
   lockMode: LockMode;
   failedPinAttempts: number;

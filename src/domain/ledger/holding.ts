@@ -19,11 +19,16 @@ export function createHolding(denomination: Denomination, signedCount: number): 
   return {denomination, count: Math.max(signedCount, 0), shortfallCount: Math.max(-signedCount, 0)};
 }
 
+/** The holdings of `currencyCode` that have a count above 0. */
+export function filterHoldings(holdings: Holding[], currencyCode: string): Holding[] {
+  return holdings.filter(
+    ({denomination, count}) => count > 0 && denomination.currencyCode === currencyCode,
+  );
+}
+
 export function getHeldQuantities(holdings: Holding[], currencyCode: string): Quantities {
   return Object.fromEntries(
-    holdings
-      .filter(({denomination, count}) => count > 0 && denomination.currencyCode === currencyCode)
-      .map(({denomination, count}) => [denomination.id, count]),
+    filterHoldings(holdings, currencyCode).map(({denomination, count}) => [denomination.id, count]),
   );
 }
 

@@ -95,3 +95,16 @@ export function parseAmount(input: string, currencyCode: string, locale: string)
   }
   return {isValid: true, amountMinor};
 }
+
+/** The text that `parseAmount` reads back as `amountMinor`, for prefilling a field. */
+export function formatAmountInput(
+  amountMinor: number,
+  currencyCode: string,
+  locale: string,
+): string {
+  const {minorUnit} = getCatalogCurrency(currencyCode);
+  const digits = String(amountMinor).padStart(minorUnit + 1, '0');
+  const integer = digits.slice(0, digits.length - minorUnit);
+  const fraction = digits.slice(integer.length);
+  return /[1-9]/.test(fraction) ? integer + getDecimalSeparator(locale) + fraction : integer;
+}

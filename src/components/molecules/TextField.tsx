@@ -1,0 +1,120 @@
+import {type ReactNode, type Ref, useContext, useState} from 'react';
+import {TextInput, type TextInputProps, View} from 'react-native';
+
+import {
+  createStylesHook,
+  FONTS,
+  MAX_FONT_SCALE,
+  RADIUS,
+  SIZES,
+  ThemeContext,
+  useColors,
+} from '@theme';
+
+import {AppText} from '../atoms/AppText';
+import {Section} from './Section';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Keeps `label` for screen readers only, as in a search field. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  errorMessage?: string;
+  /** `muted` is for fields inside a sheet, dialog or card. */
+  variant?: 'surface' | 'muted';
+  prefix?: ReactNode;
+  suffix?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden = false,
+  hint,
+  errorMessage,
+  variant = 'surface',
+  prefix,
+  suffix,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const colorScheme = useContext(ThemeContext);
+  const colors = useColors();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const hasError = errorMessage !== undefined;
+  const message = errorMessage ?? hint;
+
+  const field = (
+    <View style={styles.field}>
+      <View
+        style={[
+          styles.box,
+          styles[variant],
+          isFocused && styles.focused,
+          hasError && styles.invalid,
+        ]}>
+        {prefix}
+        <TextInput
+          aria-label={label}
+          accessibilityHint={message}
+          keyboardAppearance={colorScheme}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.default}
+          placeholderTextColor={colors.textSecondary}
+          style={[styles.input, style]}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {suffix}
+      </View>
+      {message !== undefined && (
+        <AppText
+          role={hasError ? 'alert' : undefined}
+          aria-live="polite"
+          variant="caption"
+          color={hasError ? 'negative' : 'textSecondary'}
+          style={styles.message}>
+          {message}
+        </AppText>
+      )}
+    </View>
+  );
+
+  return isLabelHidden ? field : <Section title={label}>{field}</Section>;
+}
+
+const useStyles = createStylesHook(colors => ({
+  field: {gap: 6},
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 15,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+    borderRadius: RADIUS.control,
+  },
+  surface: {backgroundColor: colors.surface},
+  muted: {backgroundColor: colors.surfaceMuted},
+  focused: {borderColor: colors.link},
+  invalid: {borderColor: colors.negative},
+  input: {
+    flex: 1,
+    minHeight: SIZES.control - 3,
+    paddingHorizontal: 0,
+    paddingVertical: 12,
+    color: colors.text,
+    fontFamily: FONTS.regular,
+    fontSize: 16,
+  },
+  message: {marginHorizontal: 6},
+}));

@@ -1,0 +1,113 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import {useKeyboardState} from 'react-native-keyboard-controller';
+import Animated, {
+  SlideInDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {createStylesHook, RADIUS, SPACING} from '@theme';
+
+import {AppText} from '../atoms/AppText';
+import {Touchable} from '../atoms/Touchable';
+import {ModalOverlay, OVERLAY_ANIMATION_MS} from './ModalOverlay';
+
+const DISMISS_DISTANCE = 80;
+
+interface BottomSheetProps {
+  title: string;
+  /** Keeps `title` for screen readers only. */
+  isTitleHidden?: boolean;
+  /** Takes the whole height and leaves scrolling to `children`, as a long list needs. */
+  isFullHeight?: boolean;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** Open while it is mounted. Dragging its header down closes it. */
+export function BottomSheet({
+  title,
+  isTitleHidden = false,
+  isFullHeight = false,
+  onClose,
+  children,
+}: BottomSheetProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const paddingBottom = SPACING.gap + (isKeyboardVisible ? 0 : insets.bottom);
+
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({transform: [{translateY: dragOffset.get()}]}));
+  const dragGesture = usePanGesture({
+    runOnJS: true,
+    onUpdate: event => dragOffset.set(Math.max(event.translationY, 0)),
+    onDeactivate: event => {
+      dragOffset.set(withTiming(0));
+      if (event.translationY > DISMISS_DISTANCE) {
+        onClose();
+      }
+    },
+  });
+
+  return (
+    <ModalOverlay label={title} position="bottom" onClose={onClose}>
+      <Animated.View
+        entering={SlideInDown.duration(OVERLAY_ANIMATION_MS)}
+        style={[styles.sheet, isFullHeight && styles.fullHeight, dragStyle]}>
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false}>
+            <Touchable
+              aria-label={t('common.close')}
+              hitSlop={10}
+              style={styles.handleButton}
+              onPress={() => onClose()}>
+              <View style={styles.handle} />
+            </Touchable>
+            {!isTitleHidden && (
+              <AppText role="heading" variant="section" style={styles.title}>
+                {title}
+              </AppText>
+            )}
+          </View>
+        </GestureDetector>
+        {isFullHeight ? (
+          children
+        ) : (
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, {paddingBottom}]}>
+            {children}
+          </ScrollView>
+        )}
+      </Animated.View>
+    </ModalOverlay>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.bar,
+    borderTopRightRadius: RADIUS.bar,
+    backgroundColor: colors.surface,
+  },
+  fullHeight: {flex: 1},
+  handleButton: {alignSelf: 'center', paddingHorizontal: 24, paddingVertical: 10},
+  handle: {
+    width: 40,
+    height: 4,
+    borderRadius: 2,
+    opacity: 0.35,
+    backgroundColor: colors.textSecondary,
+  },
+  title: {marginBottom: 8, marginHorizontal: SPACING.gutter},
+  content: {paddingHorizontal: SPACING.gutter},
+}));

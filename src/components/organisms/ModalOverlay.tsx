@@ -1,0 +1,69 @@
+import {createContext, type ReactNode, useContext, useEffect} from 'react';
+import {Modal, Pressable, StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import Animated, {FadeIn} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {createStylesHook, SPACING} from '@theme';
+
+export const OVERLAY_ANIMATION_MS = 180;
+
+/** True while the app is locked. A native modal would otherwise stay above the lock screen. */
+export const OverlaysBlockedContext = createContext(false);
+
+interface ModalOverlayProps {
+  label: string;
+  position: 'center' | 'bottom';
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** The scrim under a dialog or sheet. It is open while it is mounted. */
+export function ModalOverlay({label, position, onClose, children}: ModalOverlayProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isBlocked = useContext(OverlaysBlockedContext);
+
+  useEffect(() => {
+    if (isBlocked) {
+      onClose();
+    }
+  }, [isBlocked, onClose]);
+
+  if (isBlocked) {
+    return null;
+  }
+  // iOS cannot present a modal while another one animates out, so only the content animates.
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="none"
+      aria-label={label}
+      onRequestClose={() => onClose()}>
+      <Animated.View entering={FadeIn.duration(OVERLAY_ANIMATION_MS)} style={styles.scrim} />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <GestureHandlerRootView
+          style={[styles.fill, styles[position], {paddingTop: insets.top + SPACING.gap}]}
+          onAccessibilityEscape={onClose}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            style={StyleSheet.absoluteFill}
+            onPress={() => onClose()}
+          />
+          {children}
+        </GestureHandlerRootView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  scrim: {...StyleSheet.absoluteFill, backgroundColor: colors.scrim},
+  fill: {flex: 1},
+  center: {justifyContent: 'center'},
+  bottom: {justifyContent: 'flex-end'},
+}));

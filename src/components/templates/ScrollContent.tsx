@@ -1,0 +1,52 @@
+import {type ReactNode, useState} from 'react';
+import {View} from 'react-native';
+import {KeyboardAwareScrollView, KeyboardStickyView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {createStylesHook, SPACING} from '@theme';
+
+// Leaves room for the rest of the focused field and its error message.
+const FOCUSED_FIELD_MARGIN = 56;
+
+interface ScrollContentProps {
+  /** Stays at the bottom of the screen, and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The scrolling body of a `StackScreen`. It keeps the focused field visible. */
+export function ScrollContent({footer, children}: ScrollContentProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomInset = Math.max(insets.bottom, SPACING.gap);
+  const paddingBottom = footer ? SPACING.gap : bottomInset + SPACING.gap;
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, {paddingBottom}]}>
+        {children}
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView
+          offset={{opened: bottomInset - SPACING.gap}}
+          style={[styles.footer, {paddingBottom: bottomInset}]}>
+          <View
+            style={styles.footerContent}
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  content: {gap: SPACING.gap, paddingHorizontal: SPACING.gutter},
+  footer: {paddingHorizontal: SPACING.gutter, backgroundColor: colors.background},
+  footerContent: {gap: 8, paddingTop: 8},
+}));
