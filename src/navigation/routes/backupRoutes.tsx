@@ -1,0 +1,3 @@
+export type BackupParamList = {ExportBackup: undefined; ImportBackup: undefined};
+
+export const backupRoutes = <></>;

@@ -1,0 +1,6 @@
+export type HistoryParamList = {
+  ContainerHistory: {containerId: string};
+  TransactionDetail: {transactionId: string};
+};
+
+export const historyRoutes = <></>;

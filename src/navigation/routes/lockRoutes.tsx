@@ -1,0 +1,3 @@
+export type LockParamList = {LockMode: undefined};
+
+export const lockRoutes = <></>;

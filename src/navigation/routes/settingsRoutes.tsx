@@ -1,0 +1,3 @@
+export type SettingsParamList = {About: undefined};
+
+export const settingsRoutes = <></>;

@@ -1,0 +1,3 @@
+export type SyncParamList = {JoinSync: undefined};
+
+export const syncRoutes = <></>;

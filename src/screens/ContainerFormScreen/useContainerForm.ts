@@ -1,0 +1,62 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {StackActions} from '@react-navigation/native';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {showErrorToast} from '@components/organisms/ToastHost';
+import type {ContainerInput, ContainerSummary} from '@domain/ledger/container';
+import {getDefaultCurrencyCode} from '@domain/money/currencyCatalog';
+import {useDiscardGuard} from '@hooks/useDiscardGuard';
+import {useFormatter} from '@i18n/FormatterContext';
+import {translateError} from '@i18n/translateError';
+import {usePlatform} from '@platform/PlatformContext';
+import {
+  useCreateContainerMutation,
+  useUpdateContainerMutation,
+} from '@store/endpoints/containerEndpoints';
+
+import {createContainerFormSchema} from './containerFormSchema';
+import {getNewFormValues, toFormValues} from './mappers';
+
+export function useContainerForm(containerId: string | undefined, containers: ContainerSummary[]) {
+  const {t} = useTranslation();
+  const {locale} = useFormatter();
+  const {deviceLocale} = usePlatform();
+  const [createContainer] = useCreateContainerMutation();
+  const [updateContainer] = useUpdateContainerMutation();
+
+  const container = containers.find(({id}) => id === containerId);
+  const otherNames = containers.filter(({id}) => id !== containerId).map(({name}) => name);
+  const defaultCurrencyCode = getDefaultCurrencyCode(deviceLocale.getCurrencyCodes());
+  const {control, formState, handleSubmit} = useForm({
+    resolver: zodResolver(createContainerFormSchema(otherNames, locale)),
+    defaultValues: container
+      ? toFormValues(container, locale)
+      : getNewFormValues(containers, defaultCurrencyCode),
+  });
+  const {discardPrompt, leaveScreen} = useDiscardGuard(formState.isDirty);
+
+  async function saveContainer(input: ContainerInput) {
+    try {
+      if (containerId === undefined) {
+        const {id} = await createContainer(input).unwrap();
+        leaveScreen(StackActions.replace('ContainerDetail', {containerId: id}));
+      } else {
+        await updateContainer({containerId, input}).unwrap();
+        leaveScreen();
+      }
+    } catch (error) {
+      showErrorToast(translateError(error, t));
+    }
+  }
+
+  return {
+    container,
+    control,
+    discardPrompt,
+    suggestedCurrencyCodes: [defaultCurrencyCode, ...containers.map(other => other.currencyCode)],
+    isSaving: formState.isSubmitting,
+    submitForm: handleSubmit(saveContainer),
+    returnToContainers: () => leaveScreen(StackActions.popToTop()),
+  };
+}

@@ -1,0 +1,3 @@
+export function BackupNotices() {
+  return null;
+}

@@ -1,0 +1,135 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {type AccessibilityActionEvent, AccessibilityInfo, Pressable, View} from 'react-native';
+import {useReorderableDrag} from 'react-native-reorderable-list';
+
+import {Amount} from '@components/atoms/Amount';
+import {AppText} from '@components/atoms/AppText';
+import {Divider} from '@components/atoms/Divider';
+import {Icon} from '@components/atoms/Icon';
+import {IconTile} from '@components/atoms/IconTile';
+import {ProgressBar} from '@components/atoms/ProgressBar';
+import {Touchable} from '@components/atoms/Touchable';
+import type {ContainerSummary} from '@domain/ledger/container';
+import {useGoalProgress} from '@hooks/useGoalProgress';
+import {useFormatter} from '@i18n/FormatterContext';
+import {createStylesHook, RADIUS, SIZES, SPACING, useIsLargeText} from '@theme';
+
+const HANDLE_WIDTH = 34;
+// A longer amount goes below the name instead of beside it.
+const MAX_INLINE_AMOUNT_LENGTH = 12;
+
+interface ContainerRowProps {
+  container: ContainerSummary;
+  index: number;
+  rowCount: number;
+  onMove(fromIndex: number, toIndex: number): void;
+}
+
+export function ContainerRow({container, index, rowCount, onMove}: ContainerRowProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const {describeAmount, formatAmount} = useFormatter();
+  const isLargeText = useIsLargeText();
+  const startDrag = useReorderableDrag();
+  const goal = useGoalProgress(container);
+
+  const amountText = formatAmount(container.totalMinor, container.currencyCode);
+  const isInline = !isLargeText && amountText.length <= MAX_INLINE_AMOUNT_LENGTH;
+  const totals = [container, ...container.foreignTotals];
+  const status = container.hasShortfall ? t('containers.needsRecount') : goal?.label;
+  const label = [
+    container.name,
+    ...totals.map(total => describeAmount(total.totalMinor, total.currencyCode)),
+    status,
+  ];
+  const moveActions = [
+    {name: 'moveUp', label: t('containers.moveUp'), toIndex: index - 1},
+    {name: 'moveDown', label: t('containers.moveDown'), toIndex: index + 1},
+  ].filter(({toIndex}) => toIndex >= 0 && toIndex < rowCount);
+
+  function handleAccessibilityAction({nativeEvent}: AccessibilityActionEvent) {
+    const action = moveActions.find(({name}) => name === nativeEvent.actionName);
+    if (action) {
+      onMove(index, action.toIndex);
+      AccessibilityInfo.announceForAccessibility(
+        t('containers.moved', {position: action.toIndex + 1, rowCount}),
+      );
+    }
+  }
+
+  return (
+    <View style={[styles.background, index === 0 && styles.firstRow]}>
+      <Touchable
+        aria-label={label.filter(Boolean).join(', ')}
+        accessibilityActions={moveActions}
+        style={styles.row}
+        onAccessibilityAction={handleAccessibilityAction}
+        onLongPress={startDrag}
+        onPress={() => navigation.navigate('ContainerDetail', {containerId: container.id})}>
+        <IconTile icon={container.icon} tint={container.color} />
+        <View style={styles.content}>
+          <View style={isInline && styles.columns}>
+            <View style={styles.text}>
+              <AppText weight="semibold">{container.name}</AppText>
+              <AppText
+                variant="caption"
+                color={container.hasShortfall ? 'warning' : 'textSecondary'}>
+                {[container.currencyCode, status].filter(Boolean).join(' · ')}
+              </AppText>
+            </View>
+            <View style={isInline && styles.amounts}>
+              {totals.map(({currencyCode, totalMinor}) => (
+                <Amount
+                  key={currencyCode}
+                  amountMinor={totalMinor}
+                  currencyCode={currencyCode}
+                  size={18}
+                />
+              ))}
+            </View>
+          </View>
+          {goal && <ProgressBar {...goal} />}
+        </View>
+      </Touchable>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        testID="drag-handle"
+        style={styles.handle}
+        onPressIn={startDrag}>
+        <Icon name="drag-vertical" size={22} color="textSecondary" />
+      </Pressable>
+      <Divider style={styles.divider} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  background: {backgroundColor: colors.surface},
+  firstRow: {borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    paddingVertical: SPACING.gap,
+    paddingLeft: SPACING.gutter,
+    paddingRight: HANDLE_WIDTH,
+  },
+  content: {flex: 1, gap: 5},
+  columns: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8},
+  text: {flexShrink: 1},
+  amounts: {alignItems: 'flex-end', maxWidth: '65%'},
+  handle: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    width: SIZES.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: 7,
+  },
+  divider: {marginHorizontal: SPACING.gutter},
+}));
