@@ -1,3 +1,6 @@
+// Local days and times in the tests are those of UTC on every machine.
+process.env.TZ = 'UTC';
+
 const packagesToTransform = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',

@@ -1,5 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import {disposeTestPlatforms} from './createTestPlatform';
+
+jest.mock('react-native-quick-crypto', () => require('./platform/nodeQuickCrypto'));
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
@@ -7,3 +11,5 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+afterAll(disposeTestPlatforms);

@@ -1,0 +1,23 @@
+/** Makes every statement that matches `pattern` fail. Returns a function that ends the failure. */
+export function failStatements(platform, pattern: RegExp, message = 'disk I/O error') {
+  platform.databaseDriver.onStatement = sql => {
+    if (pattern.test(sql)) {
+      throw new Error(message);
+    }
+  };
+  return () => {
+    platform.databaseDriver.onStatement = () => {};
+  };
+}
+
+/** Every row of every table, by table name. */
+export function dumpTables(database) {
+  return database.read(async executor => {
+    const tables = await executor.execute("SELECT name FROM sqlite_master WHERE type = 'table'");
+    const rowsByTable = {};
+    for (const {name} of tables) {
+      rowsByTable[name] = await executor.execute(`SELECT * FROM ${name}`);
+    }
+    return rowsByTable;
+  });
+}
