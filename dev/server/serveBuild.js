@@ -1,0 +1,24 @@
+const fs = require('node:fs');
+const Metro = require('metro');
+
+const {createPreviewServer, serveDirectory} = require('./createPreviewServer');
+
+const OUTPUT_DIRECTORY = 'build/preview';
+
+/** Serves a production build of the preview on PORT, for browser tests and benchmarks. */
+async function serveBuild() {
+  const config = await Metro.loadConfig({config: require.resolve('../metro.config')});
+  fs.mkdirSync(`${OUTPUT_DIRECTORY}/dev`, {recursive: true});
+  await Metro.runBuild(
+    {...config, reporter: {update: () => {}}},
+    {
+      entry: 'dev/index.tsx',
+      platform: 'web',
+      minify: false,
+      bundleOut: `${OUTPUT_DIRECTORY}/dev/index.bundle`,
+    },
+  );
+  createPreviewServer().use(serveDirectory(OUTPUT_DIRECTORY)).listen(process.env.PORT, '127.0.0.1');
+}
+
+serveBuild();
