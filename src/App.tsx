@@ -25,8 +25,8 @@ export function App({platform}: {platform: PlatformServices}) {
               <DisplayProvider>
                 <AppGate>
                   <RootNavigator />
-                  <ToastHost />
                 </AppGate>
+                <ToastHost />
               </DisplayProvider>
             </KeyboardProvider>
           </SafeAreaProvider>

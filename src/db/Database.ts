@@ -1,6 +1,6 @@
 import type {DatabaseConnection, SqlExecutor} from '@platform/DatabaseDriver';
 
-import {applyMigrations} from './applyMigrations';
+import {applyMigrations, assertSchemaSupported} from './applyMigrations';
 import {runInTransaction} from './runInTransaction';
 
 type Operation<Result> = (executor: SqlExecutor) => Promise<Result>;
@@ -30,6 +30,8 @@ export class Database {
       await this.closeConnection();
       const connection = await connect();
       try {
+        // Setting `journal_mode` can write to the file, so the version check comes first.
+        await assertSchemaSupported(connection);
         for (const pragma of CONNECTION_PRAGMAS) {
           await connection.execute(pragma);
         }
@@ -40,6 +42,10 @@ export class Database {
       }
       this.connection = connection;
     });
+  }
+
+  isOpen(): boolean {
+    return this.connection !== null;
   }
 
   close(): Promise<void> {

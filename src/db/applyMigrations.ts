@@ -4,15 +4,21 @@ import {NewerDatabaseError} from './errors';
 import {MIGRATIONS} from './migrations';
 import {runInTransaction} from './runInTransaction';
 
-/** Applies each missing migration in a transaction that also sets `user_version`. */
-export async function applyMigrations(executor: SqlExecutor): Promise<void> {
+async function getSchemaVersion(executor: SqlExecutor): Promise<number> {
   const [row] = await executor.execute<{user_version: number}>('PRAGMA user_version');
-  const schemaVersion = row?.user_version ?? 0;
+  return row?.user_version ?? 0;
+}
+
+export async function assertSchemaSupported(executor: SqlExecutor): Promise<void> {
+  const schemaVersion = await getSchemaVersion(executor);
   if (schemaVersion > MIGRATIONS.length) {
     throw new NewerDatabaseError(schemaVersion, MIGRATIONS.length);
   }
+}
 
-  for (const {version, statements} of MIGRATIONS.slice(schemaVersion)) {
+/** Applies each missing migration in a transaction that also sets `user_version`. */
+export async function applyMigrations(executor: SqlExecutor): Promise<void> {
+  for (const {version, statements} of MIGRATIONS.slice(await getSchemaVersion(executor))) {
     await runInTransaction(executor, async () => {
       for (const statement of statements) {
         await executor.execute(statement);

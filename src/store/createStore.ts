@@ -13,14 +13,22 @@ import {lockSlice} from './slices/lockSlice';
 import {backupSlice} from './slices/backupSlice';
 import {syncSlice} from './slices/syncSlice';
 
-const rootReducer = combineSlices(baseApi, backupSlice, draftSlice, lockSlice, syncSlice);
+const combinedReducer = combineSlices(baseApi, backupSlice, draftSlice, lockSlice, syncSlice);
+
+/** A reset of the API state also resets every slice, but it neither locks nor unlocks the app. */
+function reduceRootState(state: RootState | undefined, action: UnknownAction): RootState {
+  if (state !== undefined && baseApi.util.resetApiState.match(action)) {
+    return combinedReducer({api: state.api, lock: state.lock}, action);
+  }
+  return combinedReducer(state, action);
+}
 
 // The development checks would otherwise walk every cached History page on each action.
 const CHECK_OPTIONS = {ignoredPaths: [baseApi.reducerPath]};
 
 export function createStore(services: Services) {
   return configureStore({
-    reducer: rootReducer,
+    reducer: reduceRootState,
     devTools: false,
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
@@ -32,6 +40,6 @@ export function createStore(services: Services) {
 }
 
 export type AppStore = ReturnType<typeof createStore>;
-export type RootState = ReturnType<typeof rootReducer>;
+export type RootState = ReturnType<typeof combinedReducer>;
 export type AppDispatch = AppStore['dispatch'];
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
