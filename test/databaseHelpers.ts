@@ -10,6 +10,12 @@ export function failStatements(platform, pattern: RegExp, message = 'disk I/O er
   };
 }
 
+/** Leaves every statement that matches `pattern` pending, so that a screen stays loading. */
+export function suspendStatements(platform, pattern: RegExp) {
+  platform.databaseDriver.onStatement = sql =>
+    pattern.test(sql) ? new Promise(() => {}) : undefined;
+}
+
 /** Every row of every table, by table name. */
 export function dumpTables(database) {
   return database.read(async executor => {

@@ -5,7 +5,7 @@ import SqliteDatabase from 'better-sqlite3-multiple-ciphers';
 
 /** Writes real SQLCipher 4 files, the format that op-sqlite uses on a phone. */
 export class NodeDatabaseDriver {
-  /** Called before each statement. Throwing from it makes the statement fail. */
+  /** Awaited before each statement. Throwing from it makes the statement fail. */
   onStatement = (_sql: string) => {};
 
   private readonly connections = new Set();
@@ -35,7 +35,7 @@ export class NodeDatabaseDriver {
 
     return {
       execute: async (sql: string, parameters = []) => {
-        this.onStatement(sql);
+        await this.onStatement(sql);
         const statement = connection.prepare(sql);
         if (statement.reader) {
           return statement.all(parameters);
