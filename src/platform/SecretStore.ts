@@ -1,4 +1,5 @@
-export type SecretName = 'databaseKey' | 'replacementDatabaseKey' | 'pinHash' | 'syncCredentials';
+export type SecretName =
+  'databaseKey' | 'replacementDatabaseKey' | 'pinHash' | 'replacementPinHash' | 'syncCredentials';
 
 export interface SecretStore {
   /** Resolves with null only when no entry exists. Rejects when the store cannot be read. */

@@ -51,6 +51,7 @@ export const CREATE_LEDGER = [
   `CREATE INDEX active_recounts
     ON transactions (target_container_id, currency_code, created_at, id)
     WHERE type = 'recount' AND undone = 0`,
+  'CREATE INDEX pending_transactions_by_updated_at ON transactions (updated_at) WHERE is_pending = 1',
 
   `CREATE TABLE transaction_lines (
     transaction_id TEXT NOT NULL REFERENCES transactions ON DELETE CASCADE,
