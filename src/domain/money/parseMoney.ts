@@ -34,11 +34,12 @@ export function getDecimalSeparator(locale: string): '.' | ',' {
   return normalizeDigits(formatNumber(1.5, locale)).includes(',') ? ',' : '.';
 }
 
+/** Leaves a space, so that the digits on both sides of a symbol do not join into one number. */
 function removeCurrency(text: string, currencyCode: string): string {
   return text
     .toUpperCase()
-    .replace(currencyCode, '')
-    .replace(getNarrowSymbol(currencyCode).toUpperCase(), '')
+    .replace(currencyCode, ' ')
+    .replace(getNarrowSymbol(currencyCode).toUpperCase(), ' ')
     .trim();
 }
 

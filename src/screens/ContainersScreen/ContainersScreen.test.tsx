@@ -2,7 +2,7 @@ import {fireEvent, screen, within} from '@testing-library/react-native';
 
 import {COUNTS_OF_61_USD} from '@test/builders';
 import {createTestPlatform} from '@test/createTestPlatform';
-import {failStatements} from '@test/databaseHelpers';
+import {failStatements, suspendStatements} from '@test/databaseHelpers';
 import {createLedgerFixture} from '@test/ledgerFixture';
 import {createDeviceLocale} from '@test/platform/createNodePlatform';
 import {flushUpdates, pressButton, renderApp} from '@test/renderApp';
@@ -53,6 +53,16 @@ it('reorders through the screen reader action', async () => {
   await flushUpdates();
 
   expect(getRowLabels()).toEqual(['Envelope, $0.00', 'Safe, $0.00']);
+});
+
+it('shows a spinner while loading', async () => {
+  const {platform} = await createLedgerFixture();
+  suspendStatements(platform, /FROM holdings/);
+
+  await renderApp(platform);
+
+  await screen.findByRole('heading', {name: 'Containers'});
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
 });
 
 it('loads the list on retry after a failed read', async () => {
