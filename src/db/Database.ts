@@ -1,4 +1,5 @@
 import type {DatabaseConnection, SqlExecutor} from '@platform/DatabaseDriver';
+import type {Unsubscribe} from '@platform/PlatformServices';
 
 import {applyMigrations, assertSchemaSupported} from './applyMigrations';
 import {runInTransaction} from './runInTransaction';
@@ -23,6 +24,7 @@ const CONNECTION_PRAGMAS = [
 export class Database {
   private connection: DatabaseConnection | null = null;
   private queueTail: Promise<unknown> = Promise.resolve();
+  private readonly writeListeners = new Set<() => void>();
 
   /** Closes any current connection, then configures and migrates the one that `connect` opens. */
   open(connect: () => Promise<DatabaseConnection>): Promise<void> {
@@ -56,9 +58,18 @@ export class Database {
     return this.enqueueTask(() => operation(this.getConnection()));
   }
 
-  /** Runs `operation` in one database transaction. */
-  write<Result>(operation: Operation<Result>): Promise<Result> {
-    return this.enqueueTask(() => runInTransaction(this.getConnection(), operation));
+  /** Runs `operation` in one database transaction, and notifies the listeners of its commit. */
+  async write<Result>(operation: Operation<Result>, {shouldNotify = true} = {}): Promise<Result> {
+    const result = await this.enqueueTask(() => runInTransaction(this.getConnection(), operation));
+    if (shouldNotify) {
+      this.writeListeners.forEach(listener => listener());
+    }
+    return result;
+  }
+
+  subscribeToWrites(listener: () => void): Unsubscribe {
+    this.writeListeners.add(listener);
+    return () => this.writeListeners.delete(listener);
   }
 
   private enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
