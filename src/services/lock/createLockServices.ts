@@ -2,11 +2,12 @@ import type {Database} from '@db/Database';
 import type {PlatformServices} from '@platform/PlatformServices';
 
 import type {StorageService} from '../storage/StorageService';
+import {LockService} from './LockService';
 
 export function createLockServices(
-  _database: Database,
-  _platform: PlatformServices,
+  database: Database,
+  platform: PlatformServices,
   _storageService: StorageService,
 ) {
-  return {};
+  return {lockService: new LockService(database, platform.secretStore, platform.clock)};
 }

@@ -4,13 +4,13 @@ import {AppError, getErrorMessage} from '@domain/AppError';
 import type {PlatformServices} from '@platform/PlatformServices';
 import type {SecretName} from '@platform/SecretStore';
 
-import {RecordsUnreadableError} from './errors';
+import {EraseFailedError, RecordsUnreadableError} from './errors';
 
 export const DATABASE_FILE_NAME = 'cashfold.db';
 
 const REPLACEMENT_FILE_NAME = 'cashfold-replacement.db';
 const KEY_LENGTH_BYTES = 32;
-const CREDENTIAL_NAMES: SecretName[] = ['pinHash', 'syncCredentials'];
+const CREDENTIAL_NAMES: SecretName[] = ['pinHash', 'replacementPinHash', 'syncCredentials'];
 
 /** Owns the database file and its key. */
 export class StorageService {
@@ -63,6 +63,21 @@ export class StorageService {
     // The commit point: a stored key marks the replacement file as complete.
     await secretStore.setSecret('replacementDatabaseKey', keyHex);
     await this.openDatabase();
+  }
+
+  /** Leaves the device as after a fresh install, with an empty database open. */
+  async eraseRecords(): Promise<void> {
+    await this.deleteTemporaryFiles();
+    try {
+      await this.replaceDatabase(() => Promise.resolve());
+    } catch (error) {
+      throw new EraseFailedError(getErrorMessage(error));
+    }
+  }
+
+  /** Never rejects: a file that cannot be deleted now is deleted at the next launch. */
+  deleteTemporaryFiles(): Promise<void> {
+    return this.platform.fileAccess.deleteTemporaryFiles().catch(() => undefined);
   }
 
   /** Installs a complete replacement file and deletes an incomplete one. Each step is idempotent. */

@@ -5,3 +5,9 @@ export class RecordsUnreadableError extends AppError {
     super(`database cannot be opened: ${cause}`, {code: 'recordsUnreadable'});
   }
 }
+
+export class EraseFailedError extends AppError {
+  constructor(cause: string) {
+    super(`database cannot be erased: ${cause}`, {code: 'eraseFailed'});
+  }
+}

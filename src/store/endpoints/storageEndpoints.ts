@@ -1,6 +1,6 @@
 import {baseApi, createCommandFn} from '../baseApi';
 
-export const {useOpenDatabaseQuery} = baseApi.injectEndpoints({
+export const {useEraseRecordsMutation, useOpenDatabaseQuery} = baseApi.injectEndpoints({
   endpoints: build => ({
     openDatabase: build.query<null, void>({
       queryFn: createCommandFn(async ({storageService}) => {
@@ -8,6 +8,11 @@ export const {useOpenDatabaseQuery} = baseApi.injectEndpoints({
         if (!storageService.isDatabaseOpen()) {
           await storageService.openDatabase();
         }
+      }),
+    }),
+    eraseRecords: build.mutation<null, void>({
+      queryFn: createCommandFn(async ({storageService}) => {
+        await storageService.eraseRecords();
       }),
     }),
   }),

@@ -1,3 +1,37 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-export const lockSlice = createSlice({name: 'lock', initialState: {}, reducers: {}});
+import {type ClockReading, isRelockRequired} from '@domain/lock/relock';
+
+interface LockState {
+  /** A session lasts from a launch or a relock until the next relock. */
+  sessionId: number;
+  isAuthenticated: boolean;
+  backgroundedAt: ClockReading | null;
+}
+
+const initialState: LockState = {sessionId: 0, isAuthenticated: false, backgroundedAt: null};
+
+export const lockSlice = createSlice({
+  name: 'lock',
+  initialState,
+  reducers: {
+    /** Ignores an earlier session's id, so a check that outlasts a relock cannot unlock. */
+    authenticateSession(state, {payload: sessionId}: PayloadAction<number>) {
+      if (sessionId === state.sessionId) {
+        state.isAuthenticated = true;
+      }
+    },
+    enterBackground(state, {payload: now}: PayloadAction<ClockReading>) {
+      state.backgroundedAt ??= now;
+    },
+    enterForeground(state, {payload: now}: PayloadAction<ClockReading>) {
+      if (state.backgroundedAt !== null && isRelockRequired(state.backgroundedAt, now)) {
+        state.sessionId += 1;
+        state.isAuthenticated = false;
+      }
+      state.backgroundedAt = null;
+    },
+  },
+});
+
+export const {authenticateSession, enterBackground, enterForeground} = lockSlice.actions;
