@@ -1,6 +1,19 @@
 import type {Database} from '@db/Database';
 import type {PlatformServices} from '@platform/PlatformServices';
 
-export function createSyncServices(_database: Database, _platform: PlatformServices) {
-  return {};
+import {SyncEventEmitter} from './SyncEventEmitter';
+import {SyncOverviewService} from './SyncOverviewService';
+import {SyncService} from './SyncService';
+import {SyncSetupService} from './SyncSetupService';
+
+export function createSyncServices(database: Database, platform: PlatformServices) {
+  const syncEvents = new SyncEventEmitter();
+  const context = {database, platform, syncEvents};
+  const syncService = new SyncService(context);
+  return {
+    syncEvents,
+    syncOverviewService: new SyncOverviewService(context),
+    syncService,
+    syncSetupService: new SyncSetupService(context, syncService),
+  };
 }

@@ -1,0 +1,58 @@
+import {type DeletionNotice, INITIAL_SYNC_STATE, type SyncState} from '@domain/sync/syncStatus';
+import type {SqlExecutor} from '@platform/DatabaseDriver';
+
+import {createPlaceholders, insertRows} from '../insertRows';
+
+export async function selectSyncState(executor: SqlExecutor): Promise<SyncState> {
+  const [row] = await executor.execute<{stateJson: string}>(
+    'SELECT json_group_object(name, json(value_json)) AS stateJson FROM sync_state',
+  );
+  return {...INITIAL_SYNC_STATE, ...JSON.parse(row?.stateJson ?? '{}')};
+}
+
+export function upsertSyncState(executor: SqlExecutor, changes: Partial<SyncState>): Promise<void> {
+  return insertRows(
+    executor,
+    // An unchanged value dirties no page, so that an idle poll needs no disk flush for its cursor.
+    values => `
+      INSERT INTO sync_state (name, value_json) VALUES ${values}
+      ON CONFLICT (name) DO UPDATE SET value_json = excluded.value_json
+      WHERE value_json != excluded.value_json`,
+    Object.entries(changes).map(([name, value]) => [name, JSON.stringify(value)]),
+  );
+}
+
+export async function selectDeletionNotices(executor: SqlExecutor): Promise<DeletionNotice[]> {
+  const rows = await executor.execute<Omit<DeletionNotice, 'totals'> & {totalsJson: string}>(
+    `SELECT container_id AS containerId, container_name AS containerName, totals_json AS totalsJson
+     FROM deletion_notices ORDER BY rowid`,
+  );
+  return rows.map(({totalsJson, ...row}) => ({...row, totals: JSON.parse(totalsJson)}));
+}
+
+export function insertDeletionNotices(
+  executor: SqlExecutor,
+  notices: DeletionNotice[],
+): Promise<void> {
+  return insertRows(
+    executor,
+    values => `
+      INSERT OR REPLACE INTO deletion_notices (container_id, container_name, totals_json)
+      VALUES ${values}`,
+    notices.map(notice => [
+      notice.containerId,
+      notice.containerName,
+      JSON.stringify(notice.totals),
+    ]),
+  );
+}
+
+export async function deleteDeletionNotices(
+  executor: SqlExecutor,
+  containerIds: string[],
+): Promise<void> {
+  await executor.execute(
+    `DELETE FROM deletion_notices WHERE container_id IN (${createPlaceholders(containerIds)})`,
+    containerIds,
+  );
+}

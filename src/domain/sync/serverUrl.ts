@@ -1,0 +1,24 @@
+// React Native's URL class neither validates nor normalizes its input.
+const SERVER_URL_PATTERN =
+  /^(?:(https?):\/\/)?([\w-]+(?:\.[\w-]+)*|\[[\da-f:]+\])(?::(\d+))?((?:\/[\w.~%-]*)*)$/i;
+const MAX_PORT = 65_535;
+
+type ServerUrlResult =
+  | {isValid: true; serverUrl: string}
+  | {isValid: false; errorCode: 'serverUrlEmpty' | 'serverUrlInvalid' | 'serverUrlInsecure'};
+
+/** Normalizes a typed address. The scheme defaults to HTTPS, and trailing slashes are dropped. */
+export function parseServerUrl(text: string, isHttpsRequired: boolean): ServerUrlResult {
+  if (text.trim() === '') {
+    return {isValid: false, errorCode: 'serverUrlEmpty'};
+  }
+  const [, scheme = 'https', host, port, path = ''] = SERVER_URL_PATTERN.exec(text.trim()) ?? [];
+  if (host === undefined || Number(port) > MAX_PORT) {
+    return {isValid: false, errorCode: 'serverUrlInvalid'};
+  }
+  if (isHttpsRequired && scheme.toLowerCase() !== 'https') {
+    return {isValid: false, errorCode: 'serverUrlInsecure'};
+  }
+  const origin = `${scheme}://${host}${port === undefined ? '' : `:${port}`}`.toLowerCase();
+  return {isValid: true, serverUrl: origin + path.replace(/\/+$/, '')};
+}

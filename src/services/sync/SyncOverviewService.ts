@@ -1,0 +1,42 @@
+import {
+  deleteDeletionNotices,
+  selectDeletionNotices,
+  selectSyncState,
+  upsertSyncState,
+} from '@db/queries/syncStateQueries';
+import type {SyncOverview} from '@domain/sync/syncStatus';
+
+import type {SyncContext} from './SyncContext';
+import {findCredentials, getCredentials} from './syncCredentials';
+
+/** What the screens show about sync. No method uses the network. */
+export class SyncOverviewService {
+  constructor(private readonly context: SyncContext) {}
+
+  async getOverview(): Promise<SyncOverview> {
+    const {database, platform} = this.context;
+    const credentials = await findCredentials(platform.secretStore);
+    const {isEnabled, isCodeSaved, lastSyncAt} = await database.read(selectSyncState);
+    return {
+      connection: credentials && {
+        serverUrl: credentials.serverUrl,
+        isEnabled,
+        isCodeSaved,
+        lastSyncAt,
+      },
+      deletionNotices: await database.read(selectDeletionNotices),
+    };
+  }
+
+  async getSyncCode(): Promise<string> {
+    return (await getCredentials(this.context.platform.secretStore)).syncCode;
+  }
+
+  confirmCodeSaved(): Promise<void> {
+    return this.context.database.write(executor => upsertSyncState(executor, {isCodeSaved: true}));
+  }
+
+  dismissDeletionNotices(containerIds: string[]): Promise<void> {
+    return this.context.database.write(executor => deleteDeletionNotices(executor, containerIds));
+  }
+}

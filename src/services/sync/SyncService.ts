@@ -1,0 +1,130 @@
+import {SyncApiClient} from '@api/SyncApiClient';
+import {deleteAllStagedRecords} from '@db/queries/stagedRecordQueries';
+import {selectSyncState, upsertSyncState} from '@db/queries/syncStateQueries';
+import {type ErrorPayload, toErrorPayload} from '@domain/AppError';
+import {InvalidTokenError} from '@domain/sync/errors';
+import {INITIAL_SYNC_STATE} from '@domain/sync/syncStatus';
+
+import {prepareFullResync} from './prepareFullResync';
+import {revokeTokenInBackground} from './revokeTokenInBackground';
+import type {SyncContext} from './SyncContext';
+import {findCredentials, getCredentials, saveCredentials} from './syncCredentials';
+import {SyncScheduler} from './SyncScheduler';
+import {SyncSession} from './SyncSession';
+
+/** Runs, pauses and ends the sync of a device that has credentials. */
+export class SyncService {
+  private readonly scheduler = new SyncScheduler(signal => this.runSync(signal));
+
+  constructor(private readonly context: SyncContext) {}
+
+  async hasCredentials(): Promise<boolean> {
+    return (await findCredentials(this.context.platform.secretStore)) !== null;
+  }
+
+  /**
+   * Resolves when a complete sync that started after this call has succeeded, and otherwise rejects
+   * with the cause. It also runs while sync is turned off.
+   */
+  syncNow(): Promise<void> {
+    return this.scheduler.scheduleRun();
+  }
+
+  /** Syncs in the background if sync is turned on. The outcome is reported as a `SyncEvent`. */
+  requestSync(): void {
+    this.context.database
+      .read(selectSyncState)
+      .then(({isEnabled}) => (isEnabled ? this.syncNow() : undefined))
+      .catch(() => undefined);
+  }
+
+  /** Registers again, which recreates a deleted account, and starts a full resync. */
+  async enableSync(): Promise<void> {
+    const {database, platform, syncEvents} = this.context;
+    const credentials = await getCredentials(platform.secretStore);
+    const {serverUrl, authKey} = credentials;
+    const apiClient = new SyncApiClient(platform, {serverUrl});
+    const token = await apiClient.registerDevice({authKey, shouldCreateAccount: true});
+
+    // Rejects if the device was disconnected during the request.
+    await getCredentials(platform.secretStore);
+    await saveCredentials(platform.secretStore, {...credentials, token});
+    this.cancelSync();
+    await database.write(async executor => {
+      await prepareFullResync(executor);
+      await upsertSyncState(executor, {isEnabled: true, isAccountMissing: false});
+    });
+    revokeTokenInBackground(platform, credentials);
+    syncEvents.emitEvent({type: 'overviewChanged'});
+    this.requestSync();
+  }
+
+  /** Cancels the running sync and keeps the credentials. */
+  async disableSync(): Promise<void> {
+    const {database, syncEvents} = this.context;
+    this.cancelSync();
+    await database.write(executor => upsertSyncState(executor, {isEnabled: false}));
+    // A trigger that was queued ahead of the write has read isEnabled as true.
+    this.cancelSync();
+    syncEvents.emitEvent({type: 'overviewChanged'});
+  }
+
+  /** Cancels the running sync and forgets the credentials, without waiting for the network. */
+  async disconnect(): Promise<void> {
+    const {database, platform, syncEvents} = this.context;
+    const credentials = await findCredentials(platform.secretStore);
+    if (credentials === null) {
+      return;
+    }
+    await platform.secretStore.deleteSecret('syncCredentials');
+    this.cancelSync();
+    revokeTokenInBackground(platform, credentials);
+    syncEvents.emitEvent({type: 'overviewChanged'});
+    await database.write(async executor => {
+      await deleteAllStagedRecords(executor);
+      await upsertSyncState(executor, INITIAL_SYNC_STATE);
+    });
+  }
+
+  /** Erases the account on the server, then disconnects. Local records stay. */
+  async deleteAccount(): Promise<void> {
+    const {platform} = this.context;
+    const credentials = await getCredentials(platform.secretStore);
+    try {
+      await new SyncApiClient(platform, credentials).deleteAccount();
+    } catch (error) {
+      if (!(error instanceof InvalidTokenError)) {
+        throw error;
+      }
+      // A server restored from an older dump can lack the token and still hold the account.
+      const {serverUrl, authKey} = credentials;
+      const apiClient = new SyncApiClient(platform, {serverUrl});
+      const token = await apiClient.registerDevice({authKey, shouldCreateAccount: true});
+      await new SyncApiClient(platform, {serverUrl, token}).deleteAccount();
+    }
+    await this.disconnect();
+  }
+
+  private cancelSync(): void {
+    this.scheduler.cancelRuns();
+    this.context.syncEvents.emitEvent({type: 'stopped', error: null});
+  }
+
+  private async runSync(signal: AbortSignal): Promise<void> {
+    const {platform, syncEvents} = this.context;
+    let errorPayload: ErrorPayload | null = null;
+    syncEvents.emitEvent({type: 'started'});
+    try {
+      const credentials = await getCredentials(platform.secretStore);
+      await new SyncSession(this.context, credentials, signal).runSync();
+    } catch (error) {
+      errorPayload = toErrorPayload(error);
+      throw error;
+    } finally {
+      if (!signal.aborted) {
+        syncEvents.emitEvent({type: 'stopped', error: errorPayload});
+        syncEvents.emitEvent({type: 'overviewChanged'});
+      }
+    }
+  }
+}

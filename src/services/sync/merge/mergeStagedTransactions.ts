@@ -1,0 +1,96 @@
+import {selectAllContainers} from '@db/queries/containerQueries';
+import {selectAllDenominations} from '@db/queries/denominationQueries';
+import {countStagedTransactions, deleteStagedRecords} from '@db/queries/stagedRecordQueries';
+import {selectTransactionsWithLines, upsertTransactions} from '@db/queries/transactionQueries';
+import {isTransactionConsistent} from '@domain/ledger/entitySchemas';
+import {getContainerIds, type TransactionWithLines} from '@domain/ledger/transaction';
+import {UnreadableRecordError} from '@domain/sync/errors';
+import {mergeTransaction} from '@domain/sync/merge';
+import {planMerge} from '@domain/sync/planMerge';
+import type {SqlExecutor} from '@platform/DatabaseDriver';
+
+import {applyMergePlan} from './applyMergePlan';
+import {forEachStagedBatch} from './forEachStagedBatch';
+import {HoldingUpdater} from './HoldingUpdater';
+import type {MergeProgressListener, MergeResult} from './mergeResult';
+
+async function readReferences(executor: SqlExecutor) {
+  const containers = await selectAllContainers(executor);
+  const denominations = await selectAllDenominations(executor);
+  const liveContainers = containers.filter(({deletedAt}) => deletedAt === null);
+  return {
+    containerIds: new Set(containers.map(({id}) => id)),
+    liveContainerIds: new Set(liveContainers.map(({id}) => id)),
+    denominationsById: new Map(denominations.map(denomination => [denomination.id, denomination])),
+  };
+}
+
+/** Resolves with the number of transactions that changed. */
+async function mergeTransactions(
+  executor: SqlExecutor,
+  remoteTransactions: TransactionWithLines[],
+  holdingUpdater: HoldingUpdater,
+): Promise<number> {
+  const ids = remoteTransactions.map(({id}) => id);
+  const localTransactions = await selectTransactionsWithLines(executor, ids);
+  const plan = planMerge(localTransactions, remoteTransactions, mergeTransaction);
+  await applyMergePlan(executor, 'transaction', plan, upsertTransactions);
+  for (const change of plan.changes) {
+    await holdingUpdater.addChange(change);
+  }
+  return plan.changes.length;
+}
+
+/**
+ * A transaction stays staged until its containers and denominations exist. One whose containers are
+ * all deleted is dropped.
+ */
+export async function mergeStagedTransactions(
+  executor: SqlExecutor,
+  onProgress: MergeProgressListener,
+): Promise<MergeResult> {
+  const result: MergeResult = {changeCount: 0, recordError: undefined};
+  const totalCount = await countStagedTransactions(executor);
+  if (totalCount === 0) {
+    return result;
+  }
+  const {containerIds, liveContainerIds, denominationsById} = await readReferences(executor);
+  const holdingUpdater = new HoldingUpdater(executor, liveContainerIds);
+  let completedCount = 0;
+
+  function hasReferences(transaction: TransactionWithLines): boolean {
+    return (
+      getContainerIds(transaction).every(id => containerIds.has(id)) &&
+      transaction.lines.every(line => denominationsById.has(line.denominationId))
+    );
+  }
+
+  function hasLiveContainer(transaction: TransactionWithLines): boolean {
+    return getContainerIds(transaction).some(id => liveContainerIds.has(id));
+  }
+
+  await forEachStagedBatch(executor, {isTransaction: true}, async batch => {
+    onProgress(completedCount, totalCount);
+    const resolved = batch.transactions.filter(hasReferences);
+    const valid = resolved.filter(transaction =>
+      isTransactionConsistent(transaction, denominationsById),
+    );
+    result.changeCount += await mergeTransactions(
+      executor,
+      valid.filter(hasLiveContainer),
+      holdingUpdater,
+    );
+    await deleteStagedRecords(
+      executor,
+      valid.flatMap(({id}) => batch.sequencesByEntityId.get(id) ?? []),
+    );
+
+    result.recordError ??= batch.errors[0];
+    if (valid.length < resolved.length) {
+      result.recordError ??= new UnreadableRecordError('transaction fields are inconsistent');
+    }
+    completedCount += batch.transactions.length;
+  });
+  await holdingUpdater.saveHoldings();
+  return result;
+}
