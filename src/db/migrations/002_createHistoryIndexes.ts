@@ -1,1 +1,10 @@
-export const CREATE_HISTORY_INDEXES: string[] = [];
+export const CREATE_HISTORY_INDEXES = [
+  // The trailing columns let a search or a type filter reject a row without reading the table.
+  `CREATE INDEX transactions_by_occurred_at
+    ON transactions (occurred_at, id, type, currency_code, total_minor, search_text)`,
+
+  `CREATE INDEX transactions_by_source_occurred_at
+    ON transactions (source_container_id, occurred_at, id) WHERE source_container_id IS NOT NULL`,
+  `CREATE INDEX transactions_by_target_occurred_at
+    ON transactions (target_container_id, occurred_at, id) WHERE target_container_id IS NOT NULL`,
+];

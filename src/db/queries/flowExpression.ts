@@ -1,7 +1,7 @@
 /**
- * SQL for the signed amount that a row of `transactions` moves into `containerIdsSql`, a table or a
- * parenthesized subquery of container ids. It is 0 for an undone transaction, an exchange and a
- * transfer between two of those containers. For a recount it is the difference that was found.
+ * SQL for the signed amount that a transaction moves into `containerIdsSql`, a parenthesized list
+ * or subquery of container ids. It is 0 for an undone transaction, an exchange and a transfer
+ * between two of those containers. For a recount it is the difference that was found.
  */
 export function createFlowExpression(containerIdsSql: string): string {
   return `IIF(undone, 0, total_minor * (

@@ -1,0 +1,109 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {Amount} from '@components/atoms/Amount';
+import {AppText} from '@components/atoms/AppText';
+import {TextButton} from '@components/atoms/TextButton';
+import {ListCard} from '@components/molecules/ListCard';
+import {Notice} from '@components/molecules/Notice';
+import {countTransactions, type FlowTotal} from '@domain/history/history';
+import {useFormatter} from '@i18n/FormatterContext';
+import {type ColorName, SPACING, useIsLargeText} from '@theme';
+
+import type {HistoryScreenState} from '../useHistoryScreen';
+
+function FlowTotalRow({total}: {total: FlowTotal}) {
+  const {t} = useTranslation();
+  const {describeAmount} = useFormatter();
+  const isLargeText = useIsLargeText();
+  const {currencyCode, inflowMinor, outflowMinor} = total;
+
+  function renderFigure(name: 'inflow' | 'outflow' | 'net', amountMinor: number, color: ColorName) {
+    const label = t(`history.totals.${name}`);
+    const amountText = describeAmount(amountMinor, currencyCode, {hasPlusSign: true});
+    return (
+      <View accessible role="group" aria-label={`${label}: ${amountText}`} style={styles.figure}>
+        <AppText variant="caption" color="textSecondary">
+          {label}
+        </AppText>
+        <Amount
+          hasPlusSign
+          amountMinor={amountMinor}
+          currencyCode={currencyCode}
+          size={17}
+          color={amountMinor === 0 ? 'text' : color}
+          maxWidthFraction={isLargeText ? 0.75 : 0.38}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.figures}>
+      {renderFigure('inflow', inflowMinor, 'positive')}
+      {renderFigure('outflow', outflowMinor, 'negative')}
+      {renderFigure('net', inflowMinor + outflowMinor, 'text')}
+    </View>
+  );
+}
+
+interface FlowSummaryProps {
+  query: HistoryScreenState['totalsQuery'];
+  onClear(): void;
+}
+
+/** In, Out and Net of everything that matches the filter, including pages that are not loaded. */
+export function FlowSummary({query, onClear}: FlowSummaryProps) {
+  const {t} = useTranslation();
+
+  if (query.isError) {
+    return (
+      <View style={styles.error}>
+        <Notice
+          tone="negative"
+          icon="alert-circle-outline"
+          message={t('history.totals.failed')}
+          actions={[{label: t('common.retry'), onPress: query.refetch}]}
+        />
+      </View>
+    );
+  }
+  if (query.data === undefined) {
+    return null;
+  }
+  // Until `currentData` arrives, `data` holds the totals of the previous filter.
+  return (
+    <View
+      style={[styles.summary, query.currentData === undefined && query.isFetching && styles.stale]}>
+      <View style={styles.header}>
+        <AppText aria-live="polite" variant="overline" color="textSecondary">
+          {t('history.entryCount', {count: countTransactions(query.data)})}
+        </AppText>
+        <TextButton isInline label={t('history.filters.clear')} onPress={onClear} />
+      </View>
+      <ListCard>
+        {query.data.map(total => (
+          <FlowTotalRow key={total.currencyCode} total={total} />
+        ))}
+      </ListCard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: {paddingTop: SPACING.gap},
+  summary: {paddingBottom: 4},
+  stale: {opacity: 0.4},
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.gap,
+    paddingHorizontal: 6,
+    paddingTop: 10,
+    paddingBottom: 8,
+  },
+  figures: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingVertical: SPACING.gap},
+  figure: {flexGrow: 1, minWidth: '31%', maxWidth: '100%', gap: 1},
+});

@@ -1,0 +1,72 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {SearchField} from '@components/molecules/SearchField';
+import {QueryContent} from '@components/templates/QueryContent';
+import type {HistoryPage} from '@domain/history/history';
+import {MAX_SEARCH_LENGTH} from '@domain/history/searchTerms';
+import type {ContainerSummary} from '@domain/ledger/container';
+import {SPACING} from '@theme';
+
+import type {HistoryScreenState} from '../useHistoryScreen';
+import {NoEntries, NoMatches} from './EmptyHistory';
+import {FilterBar} from './FilterBar';
+import {FlowSummary} from './FlowSummary';
+import {HistoryList} from './HistoryList';
+
+interface HistoryContentProps {
+  history: HistoryScreenState;
+  bottomPadding: number;
+}
+
+export function HistoryContent({history, bottomPadding}: HistoryContentProps) {
+  const {t} = useTranslation();
+  const {selection, isFiltered, pagesQuery, updateSelection, clearSelection} = history;
+
+  function renderPages(pages: HistoryPage[], containers: ContainerSummary[]) {
+    if (!history.hasEntries) {
+      return isFiltered ? <NoMatches onClear={clearSelection} /> : <NoEntries />;
+    }
+    return (
+      <HistoryList
+        key={history.listId}
+        pages={pages}
+        containers={containers}
+        viewedContainerId={history.filter.containerId}
+        header={
+          isFiltered ? <FlowSummary query={history.totalsQuery} onClear={clearSelection} /> : null
+        }
+        bottomPadding={bottomPadding}
+        paging={pagesQuery}
+      />
+    );
+  }
+
+  return (
+    <>
+      {selection.searchText !== null && (
+        <View style={styles.search}>
+          <SearchField
+            autoFocus
+            label={t('history.search.field')}
+            maxLength={MAX_SEARCH_LENGTH}
+            value={selection.searchText}
+            onChangeText={searchText => updateSelection({searchText})}
+          />
+        </View>
+      )}
+      <FilterBar history={history} />
+      <QueryContent query={history.containersQuery}>
+        {containers => (
+          <QueryContent query={pagesQuery}>
+            {({pages}) => renderPages(pages, containers)}
+          </QueryContent>
+        )}
+      </QueryContent>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {paddingHorizontal: SPACING.gutter, paddingBottom: 8},
+});

@@ -1,0 +1,11 @@
+import type {IconName} from '@components/atoms/Icon';
+import type {TransactionType} from '@domain/ledger/transaction';
+import type {TintName} from '@theme';
+
+export const TYPE_TILES: Record<TransactionType, {icon: IconName; tint: TintName}> = {
+  add: {icon: 'plus', tint: 'green'},
+  remove: {icon: 'minus', tint: 'red'},
+  transfer: {icon: 'swap-horizontal', tint: 'indigo'},
+  exchange: {icon: 'cash-sync', tint: 'teal'},
+  recount: {icon: 'clipboard-check-outline', tint: 'amber'},
+};

@@ -1,0 +1,53 @@
+import {useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {showSuccessToast} from '@components/organisms/ToastHost';
+import type {CsvExportRequest} from '@domain/history/csvExport';
+import type {HistoryFilter} from '@domain/history/history';
+import {useFormatter} from '@i18n/FormatterContext';
+import {useAppDispatch} from '@store/hooks';
+import {exportHistory} from '@store/thunks/exportHistory';
+
+type ExportState = {status: 'idle' | 'failed'} | {status: 'running'; exportedCount: number};
+
+/** Unmounting cancels a running export, so no share sheet opens over the lock screen. */
+export function useCsvExport(filter: HistoryFilter, onExported: () => void) {
+  const {t} = useTranslation();
+  const {locale, describeDenomination} = useFormatter();
+  const dispatch = useAppDispatch();
+  const [exportState, setExportState] = useState<ExportState>({status: 'idle'});
+  const abortControllerRef = useRef<AbortController>(null);
+
+  useEffect(() => () => abortControllerRef.current?.abort(), []);
+
+  async function startExport(destination: CsvExportRequest['destination']) {
+    abortControllerRef.current = new AbortController();
+    const request: CsvExportRequest = {
+      filter,
+      locale,
+      destination,
+      labels: {
+        header: t('history.export.columns', {returnObjects: true}),
+        types: t('history.types', {returnObjects: true}),
+        deletedContainer: t('history.deletedContainer'),
+        describeDenomination,
+      },
+      signal: abortControllerRef.current.signal,
+      onProgress: exportedCount => setExportState({status: 'running', exportedCount}),
+    };
+
+    setExportState({status: 'running', exportedCount: 0});
+    try {
+      const isConfirmed = await dispatch(exportHistory(request));
+      setExportState({status: 'idle'});
+      if (isConfirmed) {
+        onExported();
+        showSuccessToast(t('history.export.done'));
+      }
+    } catch {
+      setExportState({status: 'failed'});
+    }
+  }
+
+  return {exportState, startExport};
+}

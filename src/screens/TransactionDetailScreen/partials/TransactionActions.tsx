@@ -1,0 +1,64 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {AppText} from '@components/atoms/AppText';
+import {Button} from '@components/atoms/Button';
+import {TextButton} from '@components/atoms/TextButton';
+import {ButtonRow} from '@components/molecules/ButtonRow';
+import {UndoDialog} from '@components/organisms/UndoDialog';
+import type {TransactionDetail} from '@domain/history/history';
+import type {ContainerSummary} from '@domain/ledger/container';
+import {useUndoConfirmation} from '@hooks/useUndoConfirmation';
+import {getContainerName} from '@i18n/transactionText';
+
+import {getRepeatParams, getReverseParams} from '../countParams';
+
+interface TransactionActionsProps {
+  transaction: TransactionDetail;
+  containers: ContainerSummary[];
+}
+
+export function TransactionActions({transaction, containers}: TransactionActionsProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {requestUndo, undoPrompt} = useUndoConfirmation(containers);
+  const {undoBlocker} = transaction;
+  const reverseParams = getReverseParams(transaction, containers, t);
+  const repeatParams = getRepeatParams(transaction, containers);
+
+  return (
+    <>
+      {undoBlocker === null && (
+        <TextButton
+          icon="undo-variant"
+          label={t('history.undo.detailAction')}
+          onPress={() => requestUndo(transaction)}
+        />
+      )}
+      {undoBlocker !== null && undoBlocker.reason !== 'alreadyUndone' && (
+        <AppText variant="caption" color="textSecondary" align="center">
+          {t(`history.undo.blocked.${undoBlocker.reason}`, {
+            containerName: getContainerName(undoBlocker.containerId, containers, t),
+          })}
+        </AppText>
+      )}
+      <ButtonRow>
+        {reverseParams && (
+          <Button
+            variant="surface"
+            label={t('history.detail.reverse')}
+            onPress={() => navigation.navigate('Count', reverseParams)}
+          />
+        )}
+        {repeatParams && (
+          <Button
+            variant="surface"
+            label={t('history.detail.repeat')}
+            onPress={() => navigation.navigate('Count', repeatParams)}
+          />
+        )}
+      </ButtonRow>
+      {undoPrompt && <UndoDialog {...undoPrompt} />}
+    </>
+  );
+}
