@@ -11,7 +11,10 @@ export const {useEraseRecordsMutation, useOpenDatabaseQuery} = baseApi.injectEnd
       }),
     }),
     eraseRecords: build.mutation<null, void>({
-      queryFn: createCommandFn(async ({storageService}) => {
+      queryFn: createCommandFn(async ({storageService, syncService}) => {
+        // Stops any running sync. It rejects when the database or the credentials are unreadable,
+        // and erasing deletes both.
+        await syncService.disconnect().catch(() => undefined);
         await storageService.eraseRecords();
       }),
     }),
