@@ -68,7 +68,7 @@ export function ContainerRow({container, index, rowCount, onMove}: ContainerRowP
         onAccessibilityAction={handleAccessibilityAction}
         onLongPress={startDrag}
         onPress={() => navigation.navigate('ContainerDetail', {containerId: container.id})}>
-        <IconTile icon={container.icon} tint={container.color} />
+        {!isLargeText && <IconTile icon={container.icon} tint={container.color} />}
         <View style={styles.content}>
           <View style={isInline && styles.columns}>
             <View style={styles.text}>
@@ -86,6 +86,7 @@ export function ContainerRow({container, index, rowCount, onMove}: ContainerRowP
                   amountMinor={totalMinor}
                   currencyCode={currencyCode}
                   size={18}
+                  maxWidthFraction={isInline ? 0.4 : 0.55}
                 />
               ))}
             </View>
