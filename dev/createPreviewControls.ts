@@ -20,12 +20,17 @@ export function createPreviewControls(platform: PreviewPlatform) {
     await platform.secretStore.deleteAllSecrets();
   }
 
-  /** Replaces all records. Takes effect after a reload. */
-  async function loadLedger(seed: LedgerSeed = DEMO_LEDGER) {
-    await resetDevice();
+  async function openServices() {
     const database = new Database();
     const services = createServices(platform, database);
     await services.storageService.openDatabase();
+    return {database, services};
+  }
+
+  /** Replaces all records. Takes effect after a reload. */
+  async function loadLedger(seed: LedgerSeed = DEMO_LEDGER) {
+    await resetDevice();
+    const {database, services} = await openServices();
     await seedLedger(services, seed);
     await database.close();
   }
@@ -33,6 +38,20 @@ export function createPreviewControls(platform: PreviewPlatform) {
   /** Takes effect after a reload. */
   function loseDatabaseKey() {
     return platform.secretStore.deleteSecret('databaseKey');
+  }
+
+  /** Takes effect after a reload. */
+  async function setSchemaVersion(version: number) {
+    const {database} = await openServices();
+    await database.write(executor => executor.execute(`PRAGMA user_version = ${version}`));
+    await database.close();
+  }
+
+  /** Crashes the next screen that formats a date, by making the clock throw. */
+  function failRendering() {
+    platform.clock.getWallTimeMs = () => {
+      throw new Error('simulated render error');
+    };
   }
 
   function sendToBackground(durationSeconds: number) {
@@ -71,6 +90,8 @@ export function createPreviewControls(platform: PreviewPlatform) {
     resetDevice,
     loadLedger,
     loseDatabaseKey,
+    setSchemaVersion,
+    failRendering,
     sendToBackground,
     setAirplaneMode,
     configureAuthenticator,

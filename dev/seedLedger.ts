@@ -29,6 +29,7 @@ export interface LedgerSeed {
   containers: (Partial<ContainerInput> & {name: string})[];
   transactions?: TransactionSeed[];
   settings?: Partial<Settings>;
+  pin?: string;
 }
 
 function toQuantities(cash: CashSeed, currencyCode: string): Quantities {
@@ -49,7 +50,7 @@ function getOccurredAt({daysAgo = 0, time}: TransactionSeed): string {
 
 /** Writes the seed through the app's services, so every rule applies to it. */
 export async function seedLedger(services: Services, seed: LedgerSeed): Promise<void> {
-  const {containerService, ledgerService, settingsService} = services;
+  const {containerService, ledgerService, lockService, settingsService} = services;
   const containers: Container[] = [];
   for (const input of seed.containers) {
     const defaults = {currencyCode: 'USD', icon: 'safe', color: 'indigo', goalMinor: null} as const;
@@ -82,4 +83,7 @@ export async function seedLedger(services: Services, seed: LedgerSeed): Promise<
   }
 
   await settingsService.updateSettings({isProtectionOfferDismissed: true, ...seed.settings});
+  if (seed.pin !== undefined) {
+    await lockService.setPin(seed.pin);
+  }
 }

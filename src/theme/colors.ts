@@ -21,6 +21,7 @@ export const LIGHT_COLORS = {
   accent: '#C7FF70',
   onAccent: '#0B0A5C',
   progress: '#5CA41B',
+  chartOutflow: '#0B0A5C',
   positive: '#2F6F0A',
   positiveTint: '#E9F9D2',
   negative: '#B42323',
@@ -49,6 +50,7 @@ export const DARK_COLORS: Colors = {
   button: '#3D3AC9',
   primary: '#1F1D85',
   onPrimarySecondary: '#C3C1F0',
+  chartOutflow: '#B3B1FF',
   positive: '#B2EE62',
   positiveTint: '#25351A',
   negative: '#FF9A94',
@@ -74,4 +76,10 @@ export const TINTS = {
 export type TintName = keyof typeof TINTS;
 
 /** Fills of drawings and charts. They never carry text. */
-export const GRAPHIC_COLORS = {green: '#7DBB2E', gold: '#F0A92B', teal: '#18A5A2'};
+export const GRAPHIC_COLORS = {
+  green: '#7DBB2E',
+  gold: '#F0A92B',
+  teal: '#18A5A2',
+  blue: '#3F9BE8',
+  rose: '#E0558F',
+};

@@ -12,6 +12,9 @@ export const OVERLAY_ANIMATION_MS = 180;
 /** True while the app is locked. A native modal would otherwise stay above the lock screen. */
 export const OverlaysBlockedContext = createContext(false);
 
+/** True in the background with a lock set. An overlay keeps its state then, but is not drawn. */
+export const OverlaysHiddenContext = createContext(false);
+
 interface ModalOverlayProps {
   label: string;
   position: 'center' | 'bottom';
@@ -24,6 +27,7 @@ export function ModalOverlay({label, position, onClose, children}: ModalOverlayP
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isBlocked = useContext(OverlaysBlockedContext);
+  const isHidden = useContext(OverlaysHiddenContext);
 
   useEffect(() => {
     if (isBlocked) {
@@ -44,7 +48,7 @@ export function ModalOverlay({label, position, onClose, children}: ModalOverlayP
       aria-label={label}
       onRequestClose={() => onClose()}>
       <Animated.View entering={FadeIn.duration(OVERLAY_ANIMATION_MS)} style={styles.scrim} />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, isHidden && styles.hidden]}>
         <GestureHandlerRootView
           style={[styles.fill, styles[position], {paddingTop: insets.top + SPACING.gap}]}
           onAccessibilityEscape={onClose}>
@@ -64,6 +68,7 @@ export function ModalOverlay({label, position, onClose, children}: ModalOverlayP
 const useStyles = createStylesHook(colors => ({
   scrim: {...StyleSheet.absoluteFill, backgroundColor: colors.scrim},
   fill: {flex: 1},
+  hidden: {opacity: 0},
   center: {justifyContent: 'center'},
   bottom: {justifyContent: 'flex-end'},
 }));

@@ -25,8 +25,8 @@ function showToast(type: 'success' | 'error', message: string, action?: ToastAct
     // An error leaves the user on the form, whose footer and keyboard are at the bottom.
     position: type === 'error' ? 'top' : 'bottom',
     visibilityTime: VISIBILITY_TIME_MS[type],
+    onShow: () => AccessibilityInfo.announceForAccessibility(message),
   });
-  AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function showSuccessToast(message: string, action?: ToastAction): void {
