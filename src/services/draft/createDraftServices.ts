@@ -1,6 +1,8 @@
 import type {Database} from '@db/Database';
 import type {PlatformServices} from '@platform/PlatformServices';
 
-export function createDraftServices(_database: Database, _platform: PlatformServices) {
-  return {};
+import {DraftService} from './DraftService';
+
+export function createDraftServices(database: Database, _platform: PlatformServices) {
+  return {draftService: new DraftService(database)};
 }

@@ -1,0 +1,89 @@
+import type {ContainerDetail, ContainerSummary} from '../ledger/container';
+import type {Denomination} from '../ledger/denomination';
+import {getHeldQuantities} from '../ledger/holding';
+import type {Quantities} from '../ledger/transaction';
+import type {Timestamp} from '../timestamps';
+import type {Draft, DraftSide} from './draft';
+
+/** The stored records that a draft is checked against. */
+export interface CountRecords {
+  container: ContainerDetail;
+  /** Where a transfer would go, or null while that is undecided. Other types ignore it. */
+  targetContainer: ContainerDetail | null;
+  /** Those of the draft's currency. Bills before coins, by descending value. */
+  denominations: Denomination[];
+}
+
+export interface LaterRecount {
+  transactionId: string;
+  occurredAt: Timestamp;
+  containerName: string;
+}
+
+export function listTransferTargets(
+  {containerId, currencyCode}: Pick<Draft, 'containerId' | 'currencyCode'>,
+  containers: ContainerSummary[],
+): ContainerSummary[] {
+  return containers.filter(
+    other => other.id !== containerId && other.currencyCode === currencyCode,
+  );
+}
+
+/** The chosen target if it is still possible, or else the only possible one. */
+export function findTransferTargetId(draft: Draft, containers: ContainerSummary[]): string | null {
+  const targets = listTransferTargets(draft, containers);
+  return targets.find(({id}) => id === draft.targetContainerId || targets.length === 1)?.id ?? null;
+}
+
+export function listInvolvedContainers(
+  {type}: Draft,
+  {container, targetContainer}: CountRecords,
+): ContainerDetail[] {
+  return type === 'transfer' && targetContainer ? [container, targetContainer] : [container];
+}
+
+/** The container that the cash of `side` leaves, or null when it comes from outside. */
+export function findPayingContainer(
+  {type}: Draft,
+  side: DraftSide,
+  {container, targetContainer}: CountRecords,
+): ContainerDetail | null {
+  const isReturned = side === 'returnedQuantities';
+  switch (type) {
+    case 'add':
+      return isReturned ? container : null;
+    case 'remove':
+    case 'exchange':
+      return isReturned ? null : container;
+    case 'transfer':
+      return isReturned ? targetContainer : container;
+    case 'recount':
+      return null;
+  }
+}
+
+/** The counts that limit `side`, or null when it has no limit. */
+export function findAvailableCounts(
+  draft: Draft,
+  side: DraftSide,
+  records: CountRecords,
+): Quantities | null {
+  const container = findPayingContainer(draft, side, records);
+  return container && getHeldQuantities(container.holdings, draft.currencyCode);
+}
+
+export function getHeldTotalMinor(container: ContainerSummary, currencyCode: string): number {
+  const totals = [container, ...container.foreignTotals];
+  return totals.find(total => total.currencyCode === currencyCode)?.totalMinor ?? 0;
+}
+
+/** A recount dated after the draft. Its counts already include the draft's cash. */
+export function findLaterRecount(draft: Draft, records: CountRecords): LaterRecount | null {
+  for (const {name, latestRecount} of listInvolvedContainers(draft, records)) {
+    if (latestRecount && draft.occurredAt !== null && draft.occurredAt < latestRecount.occurredAt) {
+      const {id, occurredAt} = latestRecount;
+      return {transactionId: id, occurredAt, containerName: name};
+    }
+  }
+  return null;
+}
