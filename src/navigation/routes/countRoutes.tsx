@@ -1,4 +1,8 @@
+import type {Draft} from '@domain/count/draft';
 import type {Quantities, TransactionType} from '@domain/ledger/transaction';
+import {CountScreen} from '@screens/CountScreen/CountScreen';
+
+import {FORM_SCREEN_OPTIONS, Stack} from '../Stack';
 
 export type CountParamList = {
   Count: {
@@ -13,7 +17,11 @@ export type CountParamList = {
       returnedQuantities: Quantities;
       note: string;
     };
+    /** Continues a stored draft instead of starting a new one. */
+    storedDraft?: Draft;
   };
 };
 
-export const countRoutes = <></>;
+export const countRoutes = (
+  <Stack.Screen name="Count" getComponent={() => CountScreen} options={FORM_SCREEN_OPTIONS} />
+);

@@ -1,0 +1,67 @@
+import {memo} from 'react';
+import {StyleSheet} from 'react-native';
+import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+
+import {findPayingContainer, listTransferTargets} from '@domain/count/countRecords';
+import type {DraftSide} from '@domain/count/draft';
+import {listGridDenominations} from '@domain/count/grid';
+import {findShortfallContainer} from '@domain/count/saveBlocker';
+import {SPACING} from '@theme';
+
+import {useCountContext, useDraftSelector} from '../CountContext';
+import type {FieldRegistry} from '../useFieldFocus';
+import {NoCashState, NoTargetState} from './CountEmptyStates';
+import {DenominationGrid} from './DenominationGrid';
+import {ExchangeInstructions, RecountInstructions} from './Instructions';
+import {ReturnSummary} from './ReturnSummary';
+import {ShortfallNotice} from './ShortfallNotice';
+
+// The height of the footer on the keyboard at the largest text size, and a margin.
+const FOCUSED_FIELD_OFFSET = 110;
+
+interface CountBodyProps {
+  side: DraftSide;
+  fieldRegistry: FieldRegistry;
+}
+
+function CountBodyContent({side, fieldRegistry}: CountBodyProps) {
+  const {containers} = useCountContext();
+  const {type, hasTargets, hasCells, payingContainer, shortfallContainer} = useDraftSelector(
+    (draft, records) => ({
+      type: draft.type,
+      hasTargets: listTransferTargets(draft, containers).length > 0,
+      hasCells: listGridDenominations(draft, {side, includesHidden: true}, records).length > 0,
+      payingContainer: findPayingContainer(draft, side, records),
+      shortfallContainer: findShortfallContainer(draft, records),
+    }),
+  );
+
+  if (type === 'transfer' && !hasTargets) {
+    return <NoTargetState />;
+  }
+  if (payingContainer && !hasCells && !shortfallContainer) {
+    return <NoCashState side={side} containerName={payingContainer.name} />;
+  }
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={FOCUSED_FIELD_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}>
+      {shortfallContainer && <ShortfallNotice container={shortfallContainer} />}
+      {type === 'recount' && <RecountInstructions />}
+      {type === 'exchange' && side === 'quantities' && <ExchangeInstructions />}
+      {type !== 'recount' && side === 'returnedQuantities' && <ReturnSummary type={type} />}
+      <DenominationGrid
+        side={side}
+        isLimited={payingContainer !== null}
+        fieldRegistry={fieldRegistry}
+      />
+    </KeyboardAwareScrollView>
+  );
+}
+
+export const CountBody = memo(CountBodyContent);
+
+const styles = StyleSheet.create({
+  content: {gap: 10, paddingHorizontal: SPACING.gutter, paddingTop: 4, paddingBottom: 8},
+});

@@ -1,0 +1,92 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {Button} from '@components/atoms/Button';
+import {ActionBar} from '@components/organisms/ActionBar';
+import {DiscardDialog} from '@components/organisms/DiscardDialog';
+import {type DraftSide, isMovementType} from '@domain/count/draft';
+import {sumValueMinor} from '@domain/count/draftTotals';
+import {findSaveBlocker} from '@domain/count/saveBlocker';
+import {useFormatter} from '@i18n/FormatterContext';
+import {SPACING} from '@theme';
+
+import {useCountContext, useDraftSelector} from '../CountContext';
+import {getFooterSummary} from '../footerSummary';
+import {useDraftExit} from '../useDraftExit';
+import {type FieldFocus, NOTE_FIELD_ID} from '../useFieldFocus';
+import {FooterCaption} from './FooterCaption';
+import {FooterChips} from './FooterChips';
+import {KeyboardToolbar} from './KeyboardToolbar';
+import {RunningAmount} from './RunningAmount';
+import {SaveButton} from './SaveButton';
+
+const KEYBOARD_PADDING = 8;
+
+interface CountFooterProps {
+  side: DraftSide;
+  fieldFocus: FieldFocus;
+  onSideChange(side: DraftSide): void;
+}
+
+export function CountFooter({side, fieldFocus, onSideChange}: CountFooterProps) {
+  const {t} = useTranslation();
+  const formatter = useFormatter();
+  const insets = useSafeAreaInsets();
+  const {records} = useCountContext();
+  const draft = useDraftSelector(currentDraft => currentDraft);
+  const {discardPrompt, exitScreen} = useDraftExit(draft, side, onSideChange);
+
+  const blocker = findSaveBlocker(draft, records);
+  const summary = getFooterSummary({draft, side, blocker, records, t, formatter});
+  const hasCash = sumValueMinor(draft.quantities, records.denominations) > 0;
+  const isMovementStep = side === 'quantities' && isMovementType(draft.type);
+  const isEditing = fieldFocus.focusedFieldId !== null;
+  const openSecondStep = () => onSideChange('returnedQuantities');
+
+  return (
+    <KeyboardStickyView offset={{opened: Math.max(insets.bottom, SPACING.gap) - KEYBOARD_PADDING}}>
+      <ActionBar
+        role="group"
+        aria-label={t('count.footer.title')}
+        style={[styles.bar, isEditing && styles.barOnKeyboard]}>
+        {isEditing ? (
+          <KeyboardToolbar draft={draft} summary={summary} fieldFocus={fieldFocus} />
+        ) : (
+          <>
+            <FooterChips
+              draft={draft}
+              onEditNote={() => fieldFocus.registry.focusField(NOTE_FIELD_ID)}
+              onOpenChange={isMovementStep && hasCash ? openSecondStep : undefined}
+            />
+            <View style={styles.mainRow}>
+              <RunningAmount draft={draft} summary={summary} isEditable={isMovementStep} />
+              <View style={styles.mainButton}>
+                {draft.type === 'exchange' && side === 'quantities' ? (
+                  <Button
+                    variant="accent"
+                    label={t('common.continue')}
+                    disabled={!hasCash}
+                    onPress={openSecondStep}
+                  />
+                ) : (
+                  <SaveButton draft={draft} disabled={blocker !== null} onSaved={exitScreen} />
+                )}
+              </View>
+            </View>
+            <FooterCaption draft={draft} summary={summary} blocker={blocker} />
+          </>
+        )}
+      </ActionBar>
+      {discardPrompt && <DiscardDialog title={t('count.discardTitle')} {...discardPrompt} />}
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {paddingHorizontal: 20},
+  barOnKeyboard: {paddingTop: KEYBOARD_PADDING, paddingHorizontal: SPACING.gap},
+  mainRow: {flexDirection: 'row', alignItems: 'center', gap: 8, marginTop: 10},
+  mainButton: {minWidth: '33%', maxWidth: '60%'},
+});

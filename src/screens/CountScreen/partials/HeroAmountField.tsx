@@ -1,0 +1,72 @@
+import {useContext, useRef} from 'react';
+import {Pressable, TextInput, type TextInputProps, useWindowDimensions} from 'react-native';
+
+import {AppText} from '@components/atoms/AppText';
+import {getNarrowSymbol} from '@domain/money/formatMoney';
+import {createStylesHook, FONTS, ThemeContext, useColors} from '@theme';
+
+const MAX_FONT_SIZE = 44;
+const MAX_TEXT_LENGTH = 24;
+const MAX_WIDTH_FRACTION = 0.8;
+const DIGIT_WIDTH_EM = 0.68;
+const CURSOR_WIDTH = 4;
+const PLACEHOLDER = '0';
+
+interface HeroAmountFieldProps extends TextInputProps {
+  currencyCode: string;
+  value: string;
+}
+
+/** A large, centered amount. The input is as wide as its text, so the symbol stays beside it. */
+export function HeroAmountField({currencyCode, value, ...inputProps}: HeroAmountFieldProps) {
+  const colorScheme = useContext(ThemeContext);
+  const colors = useColors();
+  const styles = useStyles();
+  const inputRef = useRef<TextInput>(null);
+  const maxWidth = useWindowDimensions().width * MAX_WIDTH_FRACTION;
+
+  const symbol = getNarrowSymbol(currencyCode);
+  const textWidthEm = (value || PLACEHOLDER).length * DIGIT_WIDTH_EM;
+  const fontSize = Math.min(MAX_FONT_SIZE, maxWidth / (textWidthEm + symbol.length));
+
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      style={styles.field}
+      onPress={() => inputRef.current?.focus()}>
+      <AppText
+        aria-hidden
+        allowFontScaling={false}
+        weight="bold"
+        style={[styles.symbol, {fontSize}]}>
+        {symbol}
+      </AppText>
+      <TextInput
+        ref={inputRef}
+        allowFontScaling={false}
+        inputMode="decimal"
+        autoComplete="off"
+        keyboardAppearance={colorScheme}
+        maxLength={MAX_TEXT_LENGTH}
+        placeholder={PLACEHOLDER}
+        placeholderTextColor={colors.textSecondary}
+        style={[styles.input, {fontSize, width: textWidthEm * fontSize + CURSOR_WIDTH}]}
+        value={value}
+        {...inputProps}
+      />
+    </Pressable>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  field: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2},
+  symbol: {lineHeight: 60},
+  input: {
+    height: 60,
+    padding: 0,
+    color: colors.text,
+    fontFamily: FONTS.bold,
+    fontVariant: ['tabular-nums'],
+  },
+}));

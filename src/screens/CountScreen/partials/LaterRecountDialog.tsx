@@ -1,0 +1,59 @@
+import {useTranslation} from 'react-i18next';
+
+import {AppText} from '@components/atoms/AppText';
+import {Button} from '@components/atoms/Button';
+import {TextButton} from '@components/atoms/TextButton';
+import {Notice} from '@components/molecules/Notice';
+import {Dialog} from '@components/organisms/Dialog';
+import {showSuccessToast} from '@components/organisms/ToastHost';
+import type {LaterRecount} from '@domain/count/countRecords';
+import {useFormatter} from '@i18n/FormatterContext';
+import {translateError} from '@i18n/translateError';
+import {useUndoTransactionMutation} from '@store/endpoints/ledgerEndpoints';
+
+interface LaterRecountDialogProps {
+  recount: LaterRecount;
+  onSave(): void;
+  onClose(): void;
+}
+
+/** Undoing returns to the count, because it changes the limits and the total shown there. */
+export function LaterRecountDialog({recount, onSave, onClose}: LaterRecountDialogProps) {
+  const {t} = useTranslation();
+  const {formatShortDate, formatTime} = useFormatter();
+  const [undoTransaction, {error, isLoading}] = useUndoTransactionMutation();
+
+  async function undoRecount() {
+    const result = await undoTransaction(recount.transactionId);
+    if (!result.error) {
+      onClose();
+      showSuccessToast(t('count.laterRecount.undone'));
+    }
+  }
+
+  return (
+    <Dialog icon="clipboard-check-outline" title={t('count.laterRecount.title')} onClose={onClose}>
+      <AppText variant="callout" color="textSecondary">
+        {t('count.laterRecount.message', {
+          name: recount.containerName,
+          date: formatShortDate(recount.occurredAt),
+          time: formatTime(recount.occurredAt),
+        })}
+      </AppText>
+      {error && (
+        <Notice tone="negative" icon="alert-circle-outline" message={translateError(error, t)} />
+      )}
+      <Button label={t('count.laterRecount.undo')} isBusy={isLoading} onPress={undoRecount} />
+      <Button
+        variant="muted"
+        label={t('count.laterRecount.save')}
+        disabled={isLoading}
+        onPress={() => {
+          onClose();
+          onSave();
+        }}
+      />
+      <TextButton label={t('common.discard.cancel')} onPress={() => onClose()} />
+    </Dialog>
+  );
+}

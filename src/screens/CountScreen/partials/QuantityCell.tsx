@@ -1,0 +1,131 @@
+import {memo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+
+import {Amount} from '@components/atoms/Amount';
+import {AppText} from '@components/atoms/AppText';
+import {DenominationBadge} from '@components/atoms/DenominationBadge';
+import type {DraftSide} from '@domain/count/draft';
+import type {Denomination} from '@domain/ledger/denomination';
+import {useFormatter} from '@i18n/FormatterContext';
+import {createStylesHook, RADIUS} from '@theme';
+
+import type {FieldRegistry} from '../useFieldFocus';
+import {useQuantityCell} from '../useQuantityCell';
+import {QuantityField} from './QuantityField';
+import {StepperButton} from './StepperButton';
+
+interface QuantityCellProps {
+  denomination: Denomination;
+  side: DraftSide;
+  fieldRegistry: FieldRegistry;
+}
+
+function QuantityCellContent({denomination, side, fieldRegistry}: QuantityCellProps) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {id, valueMinor, currencyCode} = denomination;
+  const labelValues = {denomination: useFormatter().describeDenomination(denomination)};
+  const [isFocused, setIsFocused] = useState(false);
+  const cell = useQuantityCell(side, id);
+  const {quantity, status, isInvalid} = cell;
+
+  return (
+    <View style={[styles.cell, isFocused && styles.focused, isInvalid && styles.invalid]}>
+      {/* Extends the field's touch target over the top of the cell. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        style={styles.header}
+        onPress={() => fieldRegistry.focusField(id)}>
+        <DenominationBadge denomination={denomination} />
+        {status && (
+          <AppText
+            role={isInvalid ? 'alert' : undefined}
+            variant="footnote"
+            weight={status.tone === 'textSecondary' ? 'regular' : 'semibold'}
+            color={status.tone}
+            align="right"
+            style={styles.status}>
+            {status.text}
+          </AppText>
+        )}
+        {!status && quantity > 0 && (
+          <Amount
+            isAlwaysVisible
+            amountMinor={quantity * valueMinor}
+            currencyCode={currencyCode}
+            size={14}
+            align="right"
+            style={styles.subtotal}
+          />
+        )}
+      </Pressable>
+      <View style={styles.stepper}>
+        <StepperButton
+          icon="minus"
+          label={t('count.cell.decrease', labelValues)}
+          disabled={quantity === 0}
+          isOnTint={isInvalid}
+          onStep={() => cell.changeQuantity(quantity - 1)}
+        />
+        <QuantityField
+          ref={input => fieldRegistry.registerInput(id, input)}
+          aria-label={t('count.cell.quantity', labelValues)}
+          accessibilityHint={status?.text}
+          isInvalid={isInvalid}
+          placeholder={cell.placeholder}
+          value={cell.text}
+          onChangeText={cell.changeText}
+          onFocus={() => {
+            setIsFocused(true);
+            fieldRegistry.handleFocus(id);
+          }}
+          onBlur={() => {
+            setIsFocused(false);
+            cell.discardRejectedText();
+            fieldRegistry.handleBlur(id);
+          }}
+        />
+        <StepperButton
+          icon="plus"
+          label={t('count.cell.increase', labelValues)}
+          disabled={!cell.canIncrease}
+          isRepeatBlocked={cell.isAtAvailableCount}
+          isOnTint={isInvalid}
+          onStep={() => cell.changeQuantity(quantity + 1)}
+        />
+      </View>
+    </View>
+  );
+}
+
+export const QuantityCell = memo(QuantityCellContent);
+
+const useStyles = createStylesHook(colors => ({
+  cell: {
+    gap: 2,
+    paddingHorizontal: 4,
+    paddingTop: 2,
+    paddingBottom: 4,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surface,
+  },
+  focused: {borderColor: colors.link},
+  invalid: {borderColor: colors.negative, backgroundColor: colors.negativeTint},
+  header: {
+    minHeight: 30,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: 4,
+    paddingHorizontal: 4,
+  },
+  // Two lines fit beside the badge, so that a longer status does not move the steppers.
+  status: {flex: 1, minWidth: 68, lineHeight: 14},
+  subtotal: {flexGrow: 1},
+  stepper: {flexDirection: 'row'},
+}));

@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {Amount} from '@components/atoms/Amount';
+import {AppText} from '@components/atoms/AppText';
+import {Card} from '@components/atoms/Card';
+import {getDraftTotals} from '@domain/count/draftTotals';
+import type {TransactionType} from '@domain/ledger/transaction';
+import {SPACING} from '@theme';
+
+import {useDraftSelector} from '../CountContext';
+
+const CHANGE_COLUMNS = ['paid', 'net', 'returned'] as const;
+const EXCHANGE_COLUMNS = ['paid', 'returned', 'net'] as const;
+
+/** The amounts of both sides, shown above the grid of the second step. */
+export function ReturnSummary({type}: {type: Exclude<TransactionType, 'recount'>}) {
+  const {t} = useTranslation();
+  const currencyCode = useDraftSelector(draft => draft.currencyCode);
+  const amounts = useDraftSelector((draft, records) => {
+    const {countedMinor, returnedMinor, netMinor} = getDraftTotals(draft, records);
+    return {paid: countedMinor, returned: returnedMinor, net: draft.fixedAmountMinor ?? netMinor};
+  });
+
+  return (
+    <Card style={styles.card}>
+      {(type === 'exchange' ? EXCHANGE_COLUMNS : CHANGE_COLUMNS).map(column => (
+        <View key={column} accessible style={styles.column}>
+          <AppText variant="caption" color="textSecondary">
+            {t(`count.change.summary.${type}.${column}`)}
+          </AppText>
+          <Amount isAlwaysVisible amountMinor={amounts[column]} currencyCode={currencyCode} />
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap, paddingVertical: 11},
+  column: {flexGrow: 1, minWidth: '28%'},
+});

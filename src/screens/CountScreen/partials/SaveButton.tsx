@@ -1,0 +1,51 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '@components/atoms/Button';
+import {findLaterRecount, type LaterRecount} from '@domain/count/countRecords';
+import type {Draft} from '@domain/count/draft';
+
+import {useCountContext} from '../CountContext';
+import {useSaveDraft} from '../useSaveDraft';
+import {LaterRecountDialog} from './LaterRecountDialog';
+
+interface SaveButtonProps {
+  draft: Draft;
+  disabled: boolean;
+  onSaved(): void;
+}
+
+export function SaveButton({draft, disabled, onSaved}: SaveButtonProps) {
+  const {t} = useTranslation();
+  const {records} = useCountContext();
+  const {saveDraft, isSaving} = useSaveDraft(draft, onSaved);
+  const [laterRecount, setLaterRecount] = useState<LaterRecount | null>(null);
+
+  async function handlePress() {
+    const recount = findLaterRecount(draft, records);
+    if (recount === null) {
+      await saveDraft();
+    } else {
+      setLaterRecount(recount);
+    }
+  }
+
+  return (
+    <>
+      <Button
+        variant="accent"
+        label={t('common.save')}
+        disabled={disabled}
+        isBusy={isSaving}
+        onPress={handlePress}
+      />
+      {laterRecount && (
+        <LaterRecountDialog
+          recount={laterRecount}
+          onSave={saveDraft}
+          onClose={() => setLaterRecount(null)}
+        />
+      )}
+    </>
+  );
+}
