@@ -2,12 +2,17 @@ import type {Database} from '@db/Database';
 import type {PlatformServices} from '@platform/PlatformServices';
 
 import type {StorageService} from '../storage/StorageService';
-import type {createSyncServices} from '../sync/createSyncServices';
+import type {SyncService} from '../sync/SyncService';
+import {BackupExportService} from './BackupExportService';
+import {BackupImportService} from './BackupImportService';
 
 export function createBackupServices(
-  _database: Database,
-  _platform: PlatformServices,
-  _dependencies: {storageService: StorageService} & ReturnType<typeof createSyncServices>,
+  database: Database,
+  platform: PlatformServices,
+  {storageService, syncService}: {storageService: StorageService; syncService: SyncService},
 ) {
-  return {};
+  return {
+    backupExportService: new BackupExportService(database, platform),
+    backupImportService: new BackupImportService(database, platform, storageService, syncService),
+  };
 }
