@@ -1,0 +1,50 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+
+import {showErrorToast} from '@components/organisms/ToastHost';
+import {toErrorPayload} from '@domain/AppError';
+import type {ExportedBackup} from '@domain/backup/backup';
+import {useDiscardGuard} from '@hooks/useDiscardGuard';
+import {translateError} from '@i18n/translateError';
+import {createBackup} from '@store/backupThunks';
+import {useAppDispatch} from '@store/hooks';
+
+import {passphraseFormSchema, type PassphraseFormValues} from './passphraseFormSchema';
+
+export function useExportBackup() {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const [backup, setBackup] = useState<ExportedBackup | null>(null);
+  const [progress, setProgress] = useState<number | null>(null);
+  const {control, formState, handleSubmit, reset, setFocus} = useForm({
+    resolver: zodResolver(passphraseFormSchema),
+    defaultValues: {passphrase: '', confirmation: ''},
+  });
+  const {discardPrompt, leaveScreen} = useDiscardGuard(formState.isDirty || backup !== null);
+
+  async function encryptRecords({passphrase}: PassphraseFormValues) {
+    setProgress(0);
+    try {
+      setBackup(await dispatch(createBackup(passphrase, setProgress)));
+      reset();
+    } catch (error) {
+      showErrorToast(translateError(toErrorPayload(error), t));
+    } finally {
+      setProgress(null);
+    }
+  }
+
+  return {
+    backup,
+    discardPrompt,
+    leaveScreen,
+    formProps: {
+      control,
+      progress,
+      onNext: () => setFocus('confirmation'),
+      onSubmit: () => handleSubmit(encryptRecords)(),
+    },
+  };
+}

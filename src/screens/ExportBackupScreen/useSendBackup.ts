@@ -1,0 +1,43 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {showErrorToast, showSuccessToast} from '@components/organisms/ToastHost';
+import {toErrorPayload} from '@domain/AppError';
+import type {BackupDestination, ExportedBackup} from '@domain/backup/backup';
+import {useUpdateSettings} from '@hooks/useSettings';
+import {translateError} from '@i18n/translateError';
+import {sendBackup} from '@store/backupThunks';
+import {useAppDispatch} from '@store/hooks';
+
+export function useSendBackup(backup: ExportedBackup, onSent: () => void) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const updateSettings = useUpdateSettings();
+  const [pendingDestination, setPendingDestination] = useState<BackupDestination | null>(null);
+  const [isShareUnconfirmed, setIsShareUnconfirmed] = useState(false);
+
+  async function completeExport() {
+    showSuccessToast(t('backup.export.done'));
+    await updateSettings({lastExportAt: backup.summary.exportedAt});
+    onSent();
+  }
+
+  async function sendFile(destination: BackupDestination) {
+    setPendingDestination(destination);
+    try {
+      const isConfirmed = await dispatch(sendBackup(backup, destination));
+      if (isConfirmed) {
+        await completeExport();
+      } else if (destination === 'shareSheet') {
+        // Android can report a completed share as cancelled, so only the user knows.
+        setIsShareUnconfirmed(true);
+      }
+    } catch (error) {
+      showErrorToast(translateError(toErrorPayload(error), t));
+    } finally {
+      setPendingDestination(null);
+    }
+  }
+
+  return {pendingDestination, isShareUnconfirmed, sendFile, completeExport};
+}

@@ -1,0 +1,77 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {showSuccessToast} from '@components/organisms/ToastHost';
+import {type ErrorPayload, toErrorPayload} from '@domain/AppError';
+import type {BackupContents, ImportTarget, PickedBackup} from '@domain/backup/backup';
+import {InvalidBackupContentsError} from '@domain/backup/errors';
+import {importBackup, pickBackup, prepareImport} from '@store/backupThunks';
+import {useAppDispatch} from '@store/hooks';
+
+type ImportStep =
+  | {name: 'file'}
+  | {name: 'passphrase'; backup: PickedBackup}
+  | {name: 'preview'; contents: BackupContents; target: ImportTarget};
+
+/** The file and its records live only in this hook's state, so unmounting releases them. */
+export function useImportBackup() {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const [step, setStep] = useState<ImportStep>({name: 'file'});
+  const [progress, setProgress] = useState<number | null>(null);
+  const [error, setError] = useState<ErrorPayload | null>(null);
+
+  async function runTask(task: () => Promise<void>) {
+    setError(null);
+    setProgress(0);
+    try {
+      await task();
+    } catch (taskError) {
+      setError(toErrorPayload(taskError));
+      if (taskError instanceof InvalidBackupContentsError) {
+        setStep({name: 'file'});
+      }
+    } finally {
+      setProgress(null);
+    }
+  }
+
+  function chooseFile() {
+    return runTask(async () => {
+      const backup = await dispatch(pickBackup(setProgress));
+      if (backup !== null) {
+        setStep({name: 'passphrase', backup});
+      }
+    });
+  }
+
+  function submitPassphrase(backup: PickedBackup, passphrase: string) {
+    return runTask(async () => {
+      const {contents, target} = await dispatch(prepareImport(backup, passphrase, setProgress));
+      setStep({name: 'preview', contents, target});
+    });
+  }
+
+  function confirmImport(contents: BackupContents, shouldDisconnect: boolean) {
+    return runTask(async () => {
+      await dispatch(importBackup(contents, {shouldDisconnect, onProgress: setProgress}));
+      showSuccessToast(t('backup.import.done'));
+    });
+  }
+
+  function discardFile() {
+    setError(null);
+    setStep({name: 'file'});
+  }
+
+  return {
+    step,
+    progress,
+    error,
+    chooseFile,
+    submitPassphrase,
+    confirmImport,
+    discardFile,
+    clearError: () => setError(null),
+  };
+}
