@@ -37,7 +37,7 @@ function DraftOffer({draft, containerName}: {draft: Draft; containerName: string
             label: t('count.draft.resume'),
             onPress: () => navigation.navigate('Count', {containerId, type, storedDraft: draft}),
           },
-          {label: t('common.discard.confirm'), onPress: () => setIsConfirming(true)},
+          {label: t('count.draft.discard'), onPress: () => setIsConfirming(true)},
         ]}
       />
       {isConfirming && (
