@@ -1,10 +1,12 @@
-import {useState} from 'react';
+// Fast Refresh reruns the effect that closes the database, so it must also recreate the services.
+// @refresh reset
+
+import {useEffect, useState} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
 
-import {ToastHost} from '@components/organisms/ToastHost';
 import {RootNavigator} from '@navigation/RootNavigator';
 import {PlatformContext} from '@platform/PlatformContext';
 import type {PlatformServices} from '@platform/PlatformServices';
@@ -15,7 +17,17 @@ import {AppGate} from './AppGate';
 import {DisplayProvider} from './DisplayProvider';
 
 export function App({platform}: {platform: PlatformServices}) {
-  const [store] = useState(() => createStore(createServices(platform)));
+  const [services] = useState(() => createServices(platform));
+  const [store] = useState(() => createStore(services));
+
+  useEffect(() => {
+    void services.storageService.deleteTemporaryFiles();
+    // Android remounts the root in the same runtime when it recreates the activity.
+    return () => {
+      void services.storageService.closeDatabase();
+    };
+  }, [services]);
+
   return (
     <PlatformContext value={platform}>
       <StoreProvider store={store}>
@@ -26,7 +38,6 @@ export function App({platform}: {platform: PlatformServices}) {
                 <AppGate>
                   <RootNavigator />
                 </AppGate>
-                <ToastHost />
               </DisplayProvider>
             </KeyboardProvider>
           </SafeAreaProvider>

@@ -1,9 +1,46 @@
 import type {ReactNode} from 'react';
 
+import {ErrorBoundary} from '@components/organisms/ErrorBoundary';
+import {OverlaysHiddenContext} from '@components/organisms/ModalOverlay';
+import {ToastHost} from '@components/organisms/ToastHost';
 import {QueryContent} from '@components/templates/QueryContent';
+import {useRelock} from '@hooks/useRelock';
+import {useSettings, useSettingsQuery} from '@hooks/useSettings';
+import {CrashScreen} from '@screens/CrashScreen/CrashScreen';
+import {LockGate} from '@screens/LockScreen/LockGate';
+import {PrivacyCover} from '@screens/LockScreen/PrivacyCover';
+import {RecoveryScreen} from '@screens/RecoveryScreen/RecoveryScreen';
 import {useOpenDatabaseQuery} from '@store/endpoints/storageEndpoints';
+import {useAppSelector} from '@store/hooks';
 
-/** Renders `children` once the database is open. */
+function DatabaseGate({children}: {children: ReactNode}) {
+  const {error, isFetching, refetch} = useOpenDatabaseQuery();
+  const settingsQuery = useSettingsQuery();
+  if (error !== undefined) {
+    return <RecoveryScreen error={error} isRetrying={isFetching} onRetry={refetch} />;
+  }
+  return (
+    <QueryContent query={settingsQuery}>
+      {({lockMode}) => <LockGate lockMode={lockMode}>{children}</LockGate>}
+    </QueryContent>
+  );
+}
+
+/** Mounts `children` once the database is open and its lock mode is known, behind the lock. */
 export function AppGate({children}: {children: ReactNode}) {
-  return <QueryContent query={useOpenDatabaseQuery()}>{() => children}</QueryContent>;
+  // Outside the error boundary, so that the app also relocks while an error screen is shown.
+  useRelock();
+  const hasLock = useSettings().lockMode !== 'none';
+  const {isAuthenticated, backgroundedAt} = useAppSelector(state => state.lock);
+  const isCovered = hasLock && backgroundedAt !== null;
+
+  return (
+    <OverlaysHiddenContext value={isCovered}>
+      <ErrorBoundary FallbackComponent={CrashScreen}>
+        <DatabaseGate>{children}</DatabaseGate>
+      </ErrorBoundary>
+      {(!hasLock || isAuthenticated) && <ToastHost />}
+      {isCovered && <PrivacyCover />}
+    </OverlaysHiddenContext>
+  );
 }

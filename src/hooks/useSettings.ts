@@ -1,3 +1,4 @@
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {showErrorToast} from '@components/organisms/ToastHost';
@@ -6,11 +7,23 @@ import {translateError} from '@i18n/translateError';
 import {useGetSettingsQuery, useUpdateSettingsMutation} from '@store/endpoints/settingsEndpoints';
 import {useOpenDatabaseQuery} from '@store/endpoints/storageEndpoints';
 
-/** The stored settings, or the defaults while the database is not open. */
-export function useSettings(): Settings {
+/** Stays uninitialized until the database is open. */
+export function useSettingsQuery() {
   const {isSuccess: isDatabaseOpen} = useOpenDatabaseQuery();
-  const {data: settings} = useGetSettingsQuery(undefined, {skip: !isDatabaseOpen});
-  return settings ?? DEFAULT_SETTINGS;
+  return useGetSettingsQuery(undefined, {skip: !isDatabaseOpen});
+}
+
+/** The stored settings, or the defaults until they have been read. */
+export function useSettings(): Settings {
+  const {data: settings} = useSettingsQuery();
+  // Keeps the theme and the language from flickering while `resetAppState` reloads the settings.
+  const previousSettings = useRef(DEFAULT_SETTINGS);
+  useEffect(() => {
+    if (settings !== undefined) {
+      previousSettings.current = settings;
+    }
+  }, [settings]);
+  return settings ?? previousSettings.current;
 }
 
 /** Returns a function that stores changed settings, and shows a toast when that fails. */

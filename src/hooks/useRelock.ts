@@ -1,0 +1,27 @@
+import {useEffect} from 'react';
+
+import {usePlatform} from '@platform/PlatformContext';
+import {useAppDispatch} from '@store/hooks';
+import {enterBackground, enterForeground} from '@store/slices/lockSlice';
+
+/** Times each stay in the background. `inactive` is ignored: iOS reports it during a prompt. */
+export function useRelock(): void {
+  const dispatch = useAppDispatch();
+  const {appLifecycle, clock} = usePlatform();
+
+  useEffect(
+    () =>
+      appLifecycle.subscribe(state => {
+        const now = {
+          wallTimeMs: clock.getWallTimeMs(),
+          monotonicTimeMs: clock.getMonotonicTimeMs(),
+        };
+        if (state === 'background') {
+          dispatch(enterBackground(now));
+        } else if (state === 'active') {
+          dispatch(enterForeground(now));
+        }
+      }),
+    [appLifecycle, clock, dispatch],
+  );
+}
