@@ -47,7 +47,8 @@ export function Amount({
     : formatAmountParts(amountMinor, currencyCode, locale, {hasPlusSign, isCompact});
 
   const maxFontScale = size >= HERO_SIZE ? MAX_FONT_SCALE.compact : MAX_FONT_SCALE.default;
-  const fractionScale = size > BODY_SIZE ? FRACTION_SCALE : 1;
+  // A smaller fraction would be struck through at another height than the rest.
+  const fractionScale = size > BODY_SIZE && !isStruckThrough ? FRACTION_SCALE : 1;
   const characterCount = prefix.length + fraction.length * fractionScale + suffix.length;
   const widthEm = characterCount * CHARACTER_WIDTH_EM * Math.min(fontScale, maxFontScale);
   const fontSize = Math.min(size, Math.max(MIN_SIZE, (width * maxWidthFraction) / widthEm));
