@@ -28,8 +28,8 @@ export async function startSync(device) {
 
 /** What another device needs to join the account of `connectedDevice`. */
 export async function getAccountInput(connectedDevice) {
-  const syncCode = await connectedDevice.syncOverviewService.getSyncCode();
-  return {serverUrl: SERVER_URL, syncCode, syncKey: SYNC_KEY};
+  const {connection} = await connectedDevice.syncOverviewService.getOverview();
+  return {serverUrl: SERVER_URL, syncCode: connection.syncCode, syncKey: SYNC_KEY};
 }
 
 export async function joinSync(device, connectedDevice, strategy = 'keepBoth') {

@@ -47,16 +47,3 @@ export async function markAllRecordsPending(executor: SqlExecutor): Promise<void
     await executor.execute(`UPDATE ${tableName} SET is_pending = 1 WHERE is_pending = 0`);
   }
 }
-
-/** Leaves no tombstone, so that no deletion reaches another device. */
-export async function deleteLocalRecords(executor: SqlExecutor): Promise<void> {
-  for (const tableName of [
-    'holdings',
-    'transaction_lines',
-    'transactions',
-    'denominations',
-    'containers',
-  ]) {
-    await executor.execute(`DELETE FROM ${tableName}`);
-  }
-}

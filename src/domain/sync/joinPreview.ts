@@ -3,8 +3,10 @@ import {getNameKey} from '../ledger/containerName';
 
 export type JoinStrategy = 'keepBoth' | 'useSynced';
 
-/** What each `JoinStrategy` would do to the containers of the joining device. */
+/** What each `JoinStrategy` would do to the containers. */
 export interface JoinPreview {
+  /** False when the joining device has nothing that a strategy could duplicate or delete. */
+  isChoiceRequired: boolean;
   localContainerCount: number;
   syncedContainerCount: number;
   /** The names that would appear twice with `keepBoth`. */
@@ -12,30 +14,44 @@ export interface JoinPreview {
   deletedNames: Record<JoinStrategy, string[]>;
 }
 
+function isLive(container: Container): boolean {
+  return container.deletedAt === null;
+}
+
+function getIds(containers: Container[]): Set<string> {
+  return new Set(containers.map(container => container.id));
+}
+
 function getNames(containers: Container[]): string[] {
   return containers.map(container => container.name);
 }
 
-/** A device that was connected before shares container ids with the account. */
+/**
+ * Both lists include deleted containers. A device that was connected before shares ids with the
+ * account, so `keepBoth` also applies what either side has deleted since.
+ */
 export function createJoinPreview(
-  liveLocalContainers: Container[],
+  localContainers: Container[],
   syncedContainers: Container[],
 ): JoinPreview {
-  const liveSyncedContainers = syncedContainers.filter(({deletedAt}) => deletedAt === null);
-  const syncedIds = new Set(syncedContainers.map(({id}) => id));
-  const liveSyncedIds = new Set(liveSyncedContainers.map(({id}) => id));
-  const syncedNameKeys = new Set(getNames(liveSyncedContainers).map(getNameKey));
-  const localOnlyContainers = liveLocalContainers.filter(({id}) => !liveSyncedIds.has(id));
+  const liveLocal = localContainers.filter(isLive);
+  const liveSynced = syncedContainers.filter(isLive);
+  const liveSyncedIds = getIds(liveSynced);
+  const deletedIds = getIds(
+    [...localContainers, ...syncedContainers].filter(item => !isLive(item)),
+  );
+  const syncedNameKeys = new Set(getNames(liveSynced).map(getNameKey));
 
+  const localOnly = liveLocal.filter(({id}) => !liveSyncedIds.has(id));
+  const deletedOnOneSide = [...liveLocal, ...liveSynced].filter(({id}) => deletedIds.has(id));
+  const duplicates = localOnly.filter(
+    ({id, name}) => !deletedIds.has(id) && syncedNameKeys.has(getNameKey(name)),
+  );
   return {
-    localContainerCount: liveLocalContainers.length,
-    syncedContainerCount: liveSyncedContainers.length,
-    duplicateNames: getNames(localOnlyContainers.filter(({id}) => !syncedIds.has(id))).filter(
-      name => syncedNameKeys.has(getNameKey(name)),
-    ),
-    deletedNames: {
-      keepBoth: getNames(localOnlyContainers.filter(({id}) => syncedIds.has(id))),
-      useSynced: getNames(localOnlyContainers),
-    },
+    isChoiceRequired: liveLocal.length > 0 || deletedOnOneSide.length > 0,
+    localContainerCount: liveLocal.length,
+    syncedContainerCount: liveSynced.length,
+    duplicateNames: getNames(duplicates),
+    deletedNames: {keepBoth: getNames(deletedOnOneSide), useSynced: getNames(localOnly)},
   };
 }

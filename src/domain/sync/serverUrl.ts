@@ -1,6 +1,6 @@
 // React Native's URL class neither validates nor normalizes its input.
 const SERVER_URL_PATTERN =
-  /^(?:(https?):\/\/)?([\w-]+(?:\.[\w-]+)*|\[[\da-f:]+\])(?::(\d+))?((?:\/[\w.~%-]*)*)$/i;
+  /^(?:(https?):\/\/)?([\w-]+(?:\.[\w-]+)*|\[[\da-f:]+\])(?::(\d+))?((?:\/[\w.~%-]+)*)\/*$/i;
 const MAX_PORT = 65_535;
 
 type ServerUrlResult =
@@ -20,5 +20,5 @@ export function parseServerUrl(text: string, isHttpsRequired: boolean): ServerUr
     return {isValid: false, errorCode: 'serverUrlInsecure'};
   }
   const origin = `${scheme}://${host}${port === undefined ? '' : `:${port}`}`.toLowerCase();
-  return {isValid: true, serverUrl: origin + path.replace(/\/+$/, '')};
+  return {isValid: true, serverUrl: origin + path};
 }

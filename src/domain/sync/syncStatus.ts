@@ -2,6 +2,8 @@ import type {ErrorPayload} from '../AppError';
 import type {CurrencyTotal} from '../ledger/container';
 import type {Timestamp} from '../timestamps';
 
+export type SyncStatus = 'off' | 'idle' | 'syncing' | 'error';
+
 /** The stored state of this device's sync. */
 export interface SyncState {
   isEnabled: boolean;
@@ -32,6 +34,7 @@ export interface SyncConnection extends Pick<
   'isEnabled' | 'isCodeSaved' | 'lastSyncAt'
 > {
   serverUrl: string;
+  syncCode: string;
 }
 
 export interface SyncOverview {

@@ -7,7 +7,7 @@ import {
 import type {SyncOverview} from '@domain/sync/syncStatus';
 
 import type {SyncContext} from './SyncContext';
-import {findCredentials, getCredentials} from './syncCredentials';
+import {findCredentials} from './syncCredentials';
 
 /** What the screens show about sync. No method uses the network. */
 export class SyncOverviewService {
@@ -20,16 +20,13 @@ export class SyncOverviewService {
     return {
       connection: credentials && {
         serverUrl: credentials.serverUrl,
+        syncCode: credentials.syncCode,
         isEnabled,
         isCodeSaved,
         lastSyncAt,
       },
       deletionNotices: await database.read(selectDeletionNotices),
     };
-  }
-
-  async getSyncCode(): Promise<string> {
-    return (await getCredentials(this.context.platform.secretStore)).syncCode;
   }
 
   confirmCodeSaved(): Promise<void> {

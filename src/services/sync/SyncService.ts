@@ -1,6 +1,5 @@
 import {SyncApiClient} from '@api/SyncApiClient';
-import {deleteAllStagedRecords} from '@db/queries/stagedRecordQueries';
-import {selectSyncState, upsertSyncState} from '@db/queries/syncStateQueries';
+import {upsertSyncState} from '@db/queries/syncStateQueries';
 import {type ErrorPayload, toErrorPayload} from '@domain/AppError';
 import {InvalidTokenError} from '@domain/sync/errors';
 import {INITIAL_SYNC_STATE} from '@domain/sync/syncStatus';
@@ -30,12 +29,9 @@ export class SyncService {
     return this.scheduler.scheduleRun();
   }
 
-  /** Syncs in the background if sync is turned on. The outcome is reported as a `SyncEvent`. */
-  requestSync(): void {
-    this.context.database
-      .read(selectSyncState)
-      .then(({isEnabled}) => (isEnabled ? this.syncNow() : undefined))
-      .catch(() => undefined);
+  /** The outcome is reported as a `SyncEvent`. */
+  syncInBackground(): void {
+    this.syncNow().catch(() => undefined);
   }
 
   /** Registers again, which recreates a deleted account, and starts a full resync. */
@@ -50,13 +46,16 @@ export class SyncService {
     await getCredentials(platform.secretStore);
     await saveCredentials(platform.secretStore, {...credentials, token});
     this.cancelSync();
-    await database.write(async executor => {
-      await prepareFullResync(executor);
-      await upsertSyncState(executor, {isEnabled: true, isAccountMissing: false});
-    });
+    await database.write(
+      async executor => {
+        await prepareFullResync(executor);
+        await upsertSyncState(executor, {isEnabled: true, isAccountMissing: false});
+      },
+      {shouldNotify: false},
+    );
     revokeTokenInBackground(platform, credentials);
     syncEvents.emitEvent({type: 'overviewChanged'});
-    this.requestSync();
+    this.syncInBackground();
   }
 
   /** Cancels the running sync and keeps the credentials. */
@@ -81,7 +80,7 @@ export class SyncService {
     revokeTokenInBackground(platform, credentials);
     syncEvents.emitEvent({type: 'overviewChanged'});
     await database.write(async executor => {
-      await deleteAllStagedRecords(executor);
+      await prepareFullResync(executor);
       await upsertSyncState(executor, INITIAL_SYNC_STATE);
     });
   }

@@ -160,9 +160,12 @@ export class SyncSession {
 
   /** Notifies no write listener, because that would trigger another sync. */
   private runWrite<Result>(operation: (executor: SqlExecutor) => Promise<Result>): Promise<Result> {
-    return this.context.database.write(executor => {
-      assertNotCancelled(this.signal);
-      return operation(executor);
-    });
+    return this.context.database.write(
+      executor => {
+        assertNotCancelled(this.signal);
+        return operation(executor);
+      },
+      {shouldNotify: false},
+    );
   }
 }

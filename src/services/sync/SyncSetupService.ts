@@ -1,6 +1,6 @@
 import {SyncApiClient} from '@api/SyncApiClient';
-import {selectLiveContainers} from '@db/queries/containerQueries';
-import {deleteLocalRecords} from '@db/queries/pendingRecordQueries';
+import {deleteAllRecords} from '@db/queries/backupQueries';
+import {selectAllContainers} from '@db/queries/containerQueries';
 import {deleteAllStagedRecords} from '@db/queries/stagedRecordQueries';
 import {upsertSyncState} from '@db/queries/syncStateQueries';
 import type {Container} from '@domain/ledger/container';
@@ -32,7 +32,7 @@ async function readJoinPreview(executor: SqlExecutor): Promise<JoinPreview> {
     }
     syncedContainers.push(...containers);
   });
-  return createJoinPreview(await selectLiveContainers(executor), syncedContainers);
+  return createJoinPreview(await selectAllContainers(executor), syncedContainers);
 }
 
 /** Gives a device its credentials, for a new account or an existing one. */
@@ -89,14 +89,13 @@ export class SyncSetupService {
     try {
       await database.write(async executor => {
         if (strategy === 'useSynced') {
-          await deleteLocalRecords(executor);
+          await deleteAllRecords(executor);
         }
         const {recordError} = await mergeStagedRecords(executor, reportProgress);
         if (recordError !== undefined) {
           throw recordError;
         }
         assertNotCancelled(signal);
-        this.unsavedCredentials = null;
       });
     } finally {
       syncEvents.emitEvent({type: 'stopped', error: null});
@@ -106,18 +105,19 @@ export class SyncSetupService {
   }
 
   /** Aborts an incomplete setup and discards what it staged. Does nothing after a completed one. */
-  async cancelSetup(): Promise<void> {
+  cancelSetup(): void {
     this.abortController.abort();
     this.abortController = new AbortController();
-    await this.discardRegistration();
+    this.discardRegistration();
   }
 
-  private async discardRegistration(): Promise<void> {
+  private discardRegistration(): void {
     const {database, platform} = this.context;
     if (this.unsavedCredentials !== null) {
       revokeTokenInBackground(platform, this.unsavedCredentials);
       this.unsavedCredentials = null;
-      await database.write(deleteAllStagedRecords);
+      // After a failure nothing merges these rows, and the next setup deletes them.
+      database.write(deleteAllStagedRecords).catch(() => undefined);
     }
   }
 
@@ -130,7 +130,7 @@ export class SyncSetupService {
     if (await this.syncService.hasCredentials()) {
       throw new ExistingCredentialsError();
     }
-    await this.discardRegistration();
+    this.discardRegistration();
 
     const keys = await deriveSyncKeys(platform.cryptography, {syncKey, syncCode});
     const apiClient = new SyncApiClient(platform, {serverUrl}, signal);
@@ -151,8 +151,10 @@ export class SyncSetupService {
     const {database, platform, syncEvents} = this.context;
     this.unsavedCredentials = null;
     await saveCredentials(platform.secretStore, credentials);
-    await database.write(executor => upsertSyncState(executor, {isEnabled: true, isCodeSaved}));
+    await database.write(executor => upsertSyncState(executor, {isEnabled: true, isCodeSaved}), {
+      shouldNotify: false,
+    });
     syncEvents.emitEvent({type: 'overviewChanged'});
-    this.syncService.requestSync();
+    this.syncService.syncInBackground();
   }
 }

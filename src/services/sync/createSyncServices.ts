@@ -1,6 +1,7 @@
 import type {Database} from '@db/Database';
 import type {PlatformServices} from '@platform/PlatformServices';
 
+import {AutoSyncService} from './AutoSyncService';
 import {SyncEventEmitter} from './SyncEventEmitter';
 import {SyncOverviewService} from './SyncOverviewService';
 import {SyncService} from './SyncService';
@@ -11,6 +12,7 @@ export function createSyncServices(database: Database, platform: PlatformService
   const context = {database, platform, syncEvents};
   const syncService = new SyncService(context);
   return {
+    autoSyncService: new AutoSyncService(context, syncService),
     syncEvents,
     syncOverviewService: new SyncOverviewService(context),
     syncService,

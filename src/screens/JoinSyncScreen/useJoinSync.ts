@@ -1,0 +1,40 @@
+import {StackActions} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {showSuccessToast} from '@components/organisms/ToastHost';
+import type {JoinPreview, JoinStrategy} from '@domain/sync/joinPreview';
+import {useSyncSetupForm} from '@hooks/useSyncSetupForm';
+import {useAppDispatch} from '@store/hooks';
+import {completeJoin, prepareJoin} from '@store/syncThunks';
+
+export function useJoinSync() {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const form = useSyncSetupForm('join');
+  const [preview, setPreview] = useState<JoinPreview | null>(null);
+
+  async function joinWithStrategy(strategy: JoinStrategy) {
+    await dispatch(completeJoin(strategy));
+    form.leaveScreen(StackActions.popTo('Tabs', {screen: 'Containers'}));
+    showSuccessToast(t('sync.join.done'));
+  }
+
+  const submitCredentials = form.createSubmitHandler(async input => {
+    const joinPreview = await dispatch(prepareJoin(input));
+    if (joinPreview.isChoiceRequired) {
+      setPreview(joinPreview);
+    } else {
+      await joinWithStrategy('keepBoth');
+    }
+  });
+
+  return {
+    form,
+    /** Null until the user has to choose a `JoinStrategy`. */
+    preview,
+    submitCredentials,
+    submitStrategy: (strategy: JoinStrategy) =>
+      form.createSubmitHandler(() => joinWithStrategy(strategy))(),
+  };
+}
