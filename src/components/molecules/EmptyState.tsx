@@ -14,7 +14,10 @@ interface EmptyStateProps {
 /** Fills the available space with a centered message, and scrolls when it does not fit. */
 export function EmptyState({illustration, title, message, children}: EmptyStateProps) {
   return (
-    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      tabIndex={0}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled">
       <View aria-hidden style={styles.illustration}>
         {illustration}
       </View>

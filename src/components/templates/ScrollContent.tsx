@@ -25,6 +25,7 @@ export function ScrollContent({footer, children}: ScrollContentProps) {
   return (
     <>
       <KeyboardAwareScrollView
+        tabIndex={0}
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, {paddingBottom}]}>
