@@ -4,8 +4,9 @@ module.exports = {
   ...appConfig,
   overrides: [
     {
-      // gifted-charts imports react-native-linear-gradient, which throws on import in a browser.
-      test: /react-native-gifted-charts/,
+      // gifted-charts requires this package, whose native view throws on import in a browser.
+      // No chart renders that view, so lazy imports never load it.
+      test: /react-native-linear-gradient/,
       presets: [['module:@react-native/babel-preset', {lazyImportExportTransform: () => true}]],
     },
   ],
