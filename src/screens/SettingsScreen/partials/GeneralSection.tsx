@@ -1,6 +1,8 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {ListCard} from '@components/molecules/ListCard';
+import {ListRow} from '@components/molecules/ListRow';
 import {Section} from '@components/molecules/Section';
 import type {Settings} from '@domain/settings';
 import {useSettings, useUpdateSettings} from '@hooks/useSettings';
@@ -21,12 +23,19 @@ const APPEARANCE_OPTIONS = [
 
 export function GeneralSection() {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
 
   return (
     <Section title={t('settings.general')}>
       <ListCard>
+        <ListRow
+          title={t('settings.denominations.title')}
+          icon="cash-multiple"
+          tint="amber"
+          onPress={() => navigation.navigate('Denominations')}
+        />
         <ChoiceRow
           title={t('settings.appearance.title')}
           icon="theme-light-dark"
@@ -43,6 +52,12 @@ export function GeneralSection() {
           options={[{value: 'system', title: t('settings.language.system')}, ...LANGUAGE_OPTIONS]}
           selectedValue={settings.language}
           onSelect={language => updateSettings({language})}
+        />
+        <ListRow
+          title={t('settings.about.title')}
+          icon="information-outline"
+          tint="amber"
+          onPress={() => navigation.navigate('About')}
         />
       </ListCard>
     </Section>

@@ -1,0 +1,51 @@
+import {SAFE_AND_ENVELOPE} from './support/ledgerSeeds';
+import {expect, test} from './support/test';
+
+test.beforeEach(async ({app}) => {
+  await app.launchWithLedger(SAFE_AND_ENVELOPE);
+  await app.pressControl('tab', 'Settings');
+});
+
+test('keeps a denomination hidden across a restart', async ({app}) => {
+  await app.pressButton('Denominations');
+  await app.pressControl('switch', 'Show $50 bills');
+  await expect(app.getControl('switch', 'Show $50 bills')).not.toBeChecked();
+
+  await app.launch();
+  await app.pressControl('tab', 'Settings');
+  await app.pressButton('Denominations');
+
+  await expect(app.getControl('switch', 'Show $50 bills')).not.toBeChecked();
+});
+
+test('adds and removes a custom coin', async ({app}) => {
+  await app.pressButton('Denominations');
+  await app.pressButton('Add denomination');
+  await app.pressControl('radio', 'Coin');
+  await app.fillField('Value', '2.50');
+  await app.pressButton('Add value');
+  await expect(app.getControl('switch', 'Show $2.50 coins')).toBeChecked();
+
+  await app.pressButton('Remove $2.50 coins');
+  await app.pressButton('Remove');
+
+  await expect(app.getText('$2.50')).toBeHidden();
+});
+
+test('keeps the language across a restart', async ({app}) => {
+  await app.pressButton('Language, System');
+  await app.pressControl('radio', 'Español');
+  await app.getControl('heading', 'Ajustes').waitFor();
+
+  await app.launch();
+
+  await expect(app.getControl('heading', 'Cajas')).toBeVisible();
+});
+
+test('applies the dark appearance on a light device', async ({app}) => {
+  await app.pressButton('Appearance, System');
+
+  await app.pressControl('radio', 'Dark');
+
+  await expect(app.getControl('heading', 'Settings')).toHaveCSS('color', 'rgb(242, 242, 250)');
+});

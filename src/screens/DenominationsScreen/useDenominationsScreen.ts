@@ -1,0 +1,52 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {showErrorToast, showSuccessToast} from '@components/organisms/ToastHost';
+import type {FaceValue} from '@domain/ledger/denomination';
+import {getDefaultCurrencyCode} from '@domain/money/currencyCatalog';
+import {useFormatter} from '@i18n/FormatterContext';
+import {translateError} from '@i18n/translateError';
+import {usePlatform} from '@platform/PlatformContext';
+import {useListContainersQuery} from '@store/endpoints/containerEndpoints';
+import {
+  useAddDenominationMutation,
+  useListDenominationsQuery,
+  useSetDenominationHiddenMutation,
+} from '@store/endpoints/denominationEndpoints';
+
+export function useDenominationsScreen() {
+  const {t} = useTranslation();
+  const {describeDenomination} = useFormatter();
+  const {deviceLocale} = usePlatform();
+  const {data: containers = []} = useListContainersQuery();
+  const [addDenomination] = useAddDenominationMutation();
+  const [setDenominationHidden] = useSetDenominationHiddenMutation();
+
+  const deviceCurrencyCode = getDefaultCurrencyCode(deviceLocale.getCurrencyCodes());
+  const usedCurrencyCodes = containers.map(container => container.currencyCode);
+  const [currencyCode, setCurrencyCode] = useState(usedCurrencyCodes[0] ?? deviceCurrencyCode);
+  const denominationsQuery = useListDenominationsQuery(currencyCode);
+
+  async function submitFaceValue(faceValue: FaceValue) {
+    await addDenomination(faceValue).unwrap();
+    showSuccessToast(
+      t('settings.denominations.added', {denomination: describeDenomination(faceValue)}),
+    );
+  }
+
+  async function setVisibility(faceValue: FaceValue, isVisible: boolean) {
+    const {error} = await setDenominationHidden({faceValue, hidden: !isVisible});
+    if (error) {
+      showErrorToast(translateError(error, t));
+    }
+  }
+
+  return {
+    currencyCode,
+    setCurrencyCode,
+    suggestedCurrencyCodes: [...usedCurrencyCodes, deviceCurrencyCode],
+    denominationsQuery,
+    submitFaceValue,
+    setVisibility,
+  };
+}
