@@ -1,6 +1,8 @@
 import type {Database} from '@db/Database';
 import type {PlatformServices} from '@platform/PlatformServices';
 
-export function createInsightsServices(_database: Database, _platform: PlatformServices) {
-  return {};
+import {InsightsService} from './InsightsService';
+
+export function createInsightsServices(database: Database, platform: PlatformServices) {
+  return {insightsService: new InsightsService(database, platform.clock)};
 }

@@ -1,0 +1,105 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {Amount} from '@components/atoms/Amount';
+import {AppText} from '@components/atoms/AppText';
+import {Divider} from '@components/atoms/Divider';
+import {sumFlows} from '@domain/insights/flows';
+import {useFormatter} from '@i18n/FormatterContext';
+import {GRAPHIC_COLORS, SPACING, useColors} from '@theme';
+
+import {BucketLabels} from './BucketLabels';
+import {ChartCard} from './ChartCard';
+import {ChartContent} from './ChartContent';
+import type {ChartProps} from './chartProps';
+import {ChartScrubber} from './ChartScrubber';
+import {FlowPlot} from './FlowPlot';
+import {LegendSwatch} from './LegendSwatch';
+
+interface FlowTotalProps {
+  label: string;
+  color: string;
+  amountMinor: number;
+  currencyCode: string;
+}
+
+function FlowTotal({label, color, amountMinor, currencyCode}: FlowTotalProps) {
+  const {describeAmount} = useFormatter();
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}, ${describeAmount(amountMinor, currencyCode)}`}
+      style={styles.total}>
+      <LegendSwatch color={color} />
+      <AppText variant="caption">{label}</AppText>
+      <Amount isCompact amountMinor={amountMinor} currencyCode={currencyCode} size={13} />
+    </View>
+  );
+}
+
+export function FlowCard({insights, selectedIndex, onSelect}: ChartProps) {
+  const {t} = useTranslation();
+  const colors = useColors();
+  const {formatAmount, formatDate} = useFormatter();
+  const {buckets, bucketUnit, currencyCode} = insights;
+  const {inMinor, outMinor} = sumFlows(buckets);
+
+  return (
+    <ChartCard
+      title={t('insights.flow.title')}
+      accessory={
+        <View style={styles.legend}>
+          <FlowTotal
+            label={t('insights.flow.in')}
+            color={GRAPHIC_COLORS.green}
+            amountMinor={inMinor}
+            currencyCode={currencyCode}
+          />
+          <FlowTotal
+            label={t('insights.flow.out')}
+            color={colors.chartOutflow}
+            amountMinor={outMinor}
+            currencyCode={currencyCode}
+          />
+        </View>
+      }>
+      <ChartContent
+        isEmpty={inMinor === 0 && outMinor === 0}
+        emptyIcon="chart-bar"
+        emptyMessage={t('insights.flow.empty')}>
+        <ChartScrubber
+          label={t(`insights.flow.summary.${bucketUnit}`)}
+          items={buckets}
+          describeItem={bucket => ({
+            title: formatDate(bucket.startAt, t(`insights.datePatterns.${bucketUnit}.full`)),
+            text: t('insights.flow.values', {
+              inAmount: formatAmount(bucket.inMinor, currencyCode),
+              outAmount: formatAmount(bucket.outMinor, currencyCode),
+            }),
+          })}
+          selectedIndex={selectedIndex}
+          onSelect={onSelect}
+          renderPlot={width => (
+            <>
+              <FlowPlot buckets={buckets} selectedIndex={selectedIndex} width={width} />
+              <Divider />
+              <BucketLabels insights={insights} width={width} />
+            </>
+          )}
+        />
+      </ChartContent>
+    </ChartCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: {maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.gap},
+  total: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 5,
+  },
+});

@@ -1,0 +1,109 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {PieChart} from 'react-native-gifted-charts';
+
+import {AppText} from '@components/atoms/AppText';
+import {useFormatter} from '@i18n/FormatterContext';
+import {type Colors, GRAPHIC_COLORS, SPACING, useColors, useIsLargeText} from '@theme';
+
+import {type Slice, toSlices} from '../mappers';
+import {useShareFormatter} from '../useShareFormatter';
+import {type ChartProps, getFillColor, HIDDEN_FROM_SCREEN_READER} from './chartProps';
+import {ChartTooltip} from './ChartTooltip';
+import {LegendSwatch} from './LegendSwatch';
+
+const OUTER_RADIUS = 56;
+const INNER_RADIUS = 34;
+// A thinner slice would disappear under the gaps on both of its sides.
+const MIN_SLICE_FRACTION = 0.02;
+
+function getSliceColors(colors: Colors): Record<Slice['color'], string> {
+  const {blue, teal, green, gold, rose} = GRAPHIC_COLORS;
+  return {
+    indigo: colors.link,
+    blue,
+    teal,
+    green,
+    amber: gold,
+    rose,
+    neutral: colors.inactiveControl,
+  };
+}
+
+/** The legend is the chart's text alternative. */
+export function SharesChart({insights, selectedIndex, onSelect}: ChartProps) {
+  const {t} = useTranslation();
+  const colors = useColors();
+  const isLargeText = useIsLargeText();
+  const {formatAmount} = useFormatter();
+  const formatShare = useShareFormatter(insights.totalMinor);
+
+  const slices = toSlices(insights.containerShares).map(({shares, totalMinor, color}) => ({
+    name:
+      shares.length > 1
+        ? t('insights.shares.others', {count: shares.length})
+        : (shares[0]?.name ?? ''),
+    amount: formatAmount(totalMinor, insights.currencyCode),
+    percent: formatShare(totalMinor),
+    fraction: totalMinor / insights.totalMinor,
+    color: getSliceColors(colors)[color],
+  }));
+  const selectedSlice = selectedIndex === null ? undefined : slices[selectedIndex];
+
+  return (
+    <View style={styles.chart}>
+      <View {...HIDDEN_FROM_SCREEN_READER}>
+        <PieChart
+          donut
+          data={slices.map(({fraction, color}, index) => ({
+            value: Math.max(fraction, MIN_SLICE_FRACTION),
+            color: getFillColor(color, index, selectedIndex),
+            onPress: () => onSelect(index),
+          }))}
+          radius={OUTER_RADIUS}
+          innerRadius={INNER_RADIUS}
+          innerCircleColor={colors.surface}
+          strokeColor={colors.surface}
+          strokeWidth={2}
+        />
+      </View>
+      <View style={[styles.legend, isLargeText && styles.fullWidthLegend]}>
+        {slices.map(({name, amount, percent, color}, index) => (
+          <View
+            key={color}
+            accessible
+            role="group"
+            aria-label={`${name}, ${amount}, ${percent}`}
+            style={styles.legendRow}>
+            <LegendSwatch color={getFillColor(color, index, selectedIndex)} />
+            <AppText variant="caption" style={styles.name}>
+              {name}
+            </AppText>
+            <AppText variant="caption" weight="semibold" style={styles.percent}>
+              {percent}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      {selectedSlice && (
+        <ChartTooltip title={selectedSlice.name} text={selectedSlice.amount} positionFraction={0} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    rowGap: SPACING.gap,
+    columnGap: SPACING.gutter,
+  },
+  legend: {flex: 1, gap: 7},
+  fullWidthLegend: {minWidth: '100%'},
+  legendRow: {flexDirection: 'row', alignItems: 'center', gap: 7},
+  name: {flex: 1},
+  percent: {fontVariant: ['tabular-nums']},
+});
