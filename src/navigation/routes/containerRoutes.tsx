@@ -3,10 +3,16 @@ import {ContainerFormScreen} from '@screens/ContainerFormScreen/ContainerFormScr
 
 import {FORM_SCREEN_OPTIONS, Stack} from '../Stack';
 
+export type ContainerFormParams = {
+  /** Without it, the form creates a container. */
+  containerId?: string;
+  /** Set by a transfer that has no target. The form presets it, and returns there after Create. */
+  transferCurrencyCode?: string;
+};
+
 export type ContainerParamList = {
   ContainerDetail: {containerId: string};
-  /** Without `containerId`, the form creates a container. */
-  ContainerForm: {containerId?: string};
+  ContainerForm: ContainerFormParams;
 };
 
 export const containerRoutes = (

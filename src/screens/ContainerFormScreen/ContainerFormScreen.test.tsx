@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {COUNTS_OF_61_USD} from '@test/builders';
+import {COUNTS_OF_61_USD, EUR_50_BILL} from '@test/builders';
 import {createTestPlatform} from '@test/createTestPlatform';
 import {failStatements} from '@test/databaseHelpers';
 import {createLedgerFixture} from '@test/ledgerFixture';
@@ -52,6 +52,22 @@ describe('New container', () => {
     await pressButton('Create');
 
     expect(await screen.findByText('Count your cash to begin')).toBeOnTheScreen();
+  });
+
+  it('returns to the transfer that had no target', async () => {
+    const {platform} = await createLedgerFixture({
+      currencyCode: 'EUR',
+      counts: {[EUR_50_BILL.id]: 1},
+    });
+    await renderApp(platform);
+    await openContainer('Safe');
+    await pressButton('Transfer');
+    await pressButton('New container');
+    await fillField('Name', 'Envelope');
+
+    await pressButton('Create');
+
+    expect(await screen.findByText('Transfer to Envelope')).toBeOnTheScreen();
   });
 
   it('defaults to the currency of the device', async () => {

@@ -18,7 +18,7 @@ export function ContainerFormScreen({navigation, route}: ScreenProps<'ContainerF
       backKind="cancel"
       onBack={navigation.goBack}>
       <QueryContent query={containersQuery}>
-        {containers => <ContainerForm containerId={containerId} containers={containers} />}
+        {containers => <ContainerForm params={route.params} containers={containers} />}
       </QueryContent>
     </StackScreen>
   );

@@ -9,6 +9,7 @@ import {getDefaultCurrencyCode} from '@domain/money/currencyCatalog';
 import {useDiscardGuard} from '@hooks/useDiscardGuard';
 import {useFormatter} from '@i18n/FormatterContext';
 import {translateError} from '@i18n/translateError';
+import type {ContainerFormParams} from '@navigation/routes/containerRoutes';
 import {usePlatform} from '@platform/PlatformContext';
 import {
   useCreateContainerMutation,
@@ -18,7 +19,10 @@ import {
 import {createContainerFormSchema} from './containerFormSchema';
 import {getNewFormValues, toFormValues} from './mappers';
 
-export function useContainerForm(containerId: string | undefined, containers: ContainerSummary[]) {
+export function useContainerForm(
+  {containerId, transferCurrencyCode}: ContainerFormParams,
+  containers: ContainerSummary[],
+) {
   const {t} = useTranslation();
   const {locale} = useFormatter();
   const {deviceLocale} = usePlatform();
@@ -32,7 +36,7 @@ export function useContainerForm(containerId: string | undefined, containers: Co
     resolver: zodResolver(createContainerFormSchema(otherNames, locale)),
     defaultValues: container
       ? toFormValues(container, locale)
-      : getNewFormValues(containers, defaultCurrencyCode),
+      : getNewFormValues(containers, transferCurrencyCode ?? defaultCurrencyCode),
   });
   const {discardPrompt, leaveScreen} = useDiscardGuard(formState.isDirty);
 
@@ -40,7 +44,11 @@ export function useContainerForm(containerId: string | undefined, containers: Co
     try {
       if (containerId === undefined) {
         const {id} = await createContainer(input).unwrap();
-        leaveScreen(StackActions.replace('ContainerDetail', {containerId: id}));
+        leaveScreen(
+          transferCurrencyCode === undefined
+            ? StackActions.replace('ContainerDetail', {containerId: id})
+            : StackActions.pop(),
+        );
       } else {
         await updateContainer({containerId, input}).unwrap();
         leaveScreen();

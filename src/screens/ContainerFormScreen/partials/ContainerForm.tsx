@@ -13,26 +13,27 @@ import {ScrollContent} from '@components/templates/ScrollContent';
 import type {ContainerSummary} from '@domain/ledger/container';
 import {MAX_CONTAINER_NAME_LENGTH} from '@domain/ledger/containerName';
 import {useTextFieldProps} from '@hooks/useTextFieldProps';
+import type {ContainerFormParams} from '@navigation/routes/containerRoutes';
 
 import {useContainerForm} from '../useContainerForm';
 import {DeleteContainerButton} from './DeleteContainerButton';
 import {IconAndColorPicker} from './IconAndColorPicker';
 
 interface ContainerFormProps {
-  containerId: string | undefined;
+  params: ContainerFormParams;
   containers: ContainerSummary[];
 }
 
-export function ContainerForm({containerId, containers}: ContainerFormProps) {
+export function ContainerForm({params, containers}: ContainerFormProps) {
   const {t} = useTranslation();
-  const form = useContainerForm(containerId, containers);
+  const form = useContainerForm(params, containers);
   const {container, control} = form;
   const nameProps = useTextFieldProps(control, 'name');
   const goalProps = useTextFieldProps(control, 'goalText');
   const {field: currencyField} = useController({control, name: 'currencyCode'});
   const {field: iconField} = useController({control, name: 'icon'});
   const {field: colorField} = useController({control, name: 'color'});
-  const isNew = containerId === undefined;
+  const isNew = params.containerId === undefined;
 
   return (
     <ScrollContent

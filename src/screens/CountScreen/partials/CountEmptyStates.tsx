@@ -23,7 +23,7 @@ export function NoTargetState() {
       <Button
         icon="plus"
         label={t('containers.new')}
-        onPress={() => navigation.navigate('ContainerForm', {})}
+        onPress={() => navigation.navigate('ContainerForm', {transferCurrencyCode: currencyCode})}
       />
     </EmptyState>
   );
