@@ -79,8 +79,15 @@ export function getHeldTotalMinor(container: ContainerSummary, currencyCode: str
 
 /** A recount dated after the draft. Its counts already include the draft's cash. */
 export function findLaterRecount(draft: Draft, records: CountRecords): LaterRecount | null {
-  for (const {name, latestRecount} of listInvolvedContainers(draft, records)) {
-    if (latestRecount && draft.occurredAt !== null && draft.occurredAt < latestRecount.occurredAt) {
+  if (draft.occurredAt === null) {
+    return null;
+  }
+  for (const {name, currencyCode, latestRecount} of listInvolvedContainers(draft, records)) {
+    if (
+      latestRecount &&
+      currencyCode === draft.currencyCode &&
+      draft.occurredAt < latestRecount.occurredAt
+    ) {
       const {id, occurredAt} = latestRecount;
       return {transactionId: id, occurredAt, containerName: name};
     }

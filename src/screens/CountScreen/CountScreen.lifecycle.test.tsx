@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {COUNTS_OF_61_USD} from '@test/builders';
+import {applyHoldingChanges} from '@db/queries/holdingQueries';
+import {buildRemoval, COUNTS_OF_61_USD, EUR_50_BILL, USD_5_BILL, USD_20_BILL} from '@test/builders';
 import {
   fillNote,
   fillQuantity,
@@ -8,7 +9,9 @@ import {
   getQuantityField,
   renderCount,
 } from '@test/countHelpers';
+import {renderTransactionDetail} from '@test/historyScreenHelpers';
 import {createLedgerFixture} from '@test/ledgerFixture';
+import {PIN, renderUnlockedApp, sendToBackground, submitPin} from '@test/lockHelpers';
 import {pressButton, renderApp} from '@test/renderApp';
 
 async function renderRemoval(quantity) {
@@ -22,6 +25,64 @@ async function restartApp(platform) {
   screen.unmount();
   await renderApp(platform);
 }
+
+it('opens prefilled with the cash, the change and the note of a repeated entry', async () => {
+  const {platform, ledgerService, container} = await createLedgerFixture({
+    counts: COUNTS_OF_61_USD,
+  });
+  const details = {returnedQuantities: {[USD_5_BILL.id]: 1}, note: 'Bakery'};
+  await ledgerService.saveTransaction(buildRemoval(container, {[USD_20_BILL.id]: 1}, details));
+  await renderTransactionDetail(platform, 'Bakery');
+
+  await pressButton('Repeat');
+
+  expect(getFooterText('Paid $20.00 · change $5.00')).toBeOnTheScreen();
+  expect(getFooterText('Bakery')).toBeOnTheScreen();
+});
+
+it('opens in the second currency that a sync conflict left in a container', async () => {
+  const {platform, database, container, createContainer, getTotalMinor} = await createLedgerFixture(
+    {counts: COUNTS_OF_61_USD},
+  );
+  const wallet = await createContainer({
+    name: 'Wallet',
+    currencyCode: 'EUR',
+    counts: {[EUR_50_BILL.id]: 1},
+  });
+  const change = {containerId: container.id, denominationId: EUR_50_BILL.id, signedCount: 2};
+  await database.write(executor => applyHoldingChanges(executor, [change]));
+  await renderCount(platform, 'Transfer EUR');
+
+  await fillQuantity('€50 bills', 2);
+  await pressButton('Save');
+
+  expect(await getTotalMinor(wallet)).toBe(15000);
+});
+
+describe('when the app locks', () => {
+  async function renderLockedCount() {
+    const {platform} = await renderUnlockedApp('pin');
+    await pressButton('Count cash');
+    await fillQuantity('$20 bills', 2);
+    await sendToBackground(platform, 61);
+    return platform;
+  }
+
+  it('ends keep-awake', async () => {
+    const {keepAwake} = await renderLockedCount();
+
+    expect(keepAwake.isActive).toBe(false);
+  });
+
+  it('restores keep-awake with the count after unlocking', async () => {
+    const {keepAwake} = await renderLockedCount();
+
+    await submitPin(PIN);
+
+    expect(getFooterText('$40.00')).toBeOnTheScreen();
+    expect(keepAwake.isActive).toBe(true);
+  });
+});
 
 describe('after the app is killed', () => {
   it('resumes the count with its type, quantities and note', async () => {

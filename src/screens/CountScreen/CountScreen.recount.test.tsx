@@ -1,7 +1,13 @@
 import {screen} from '@testing-library/react-native';
 
 import {applyHoldingChanges} from '@db/queries/holdingQueries';
-import {buildRecount, COUNTS_OF_61_USD, USD_20_BILL, USD_25_CENT_COIN} from '@test/builders';
+import {
+  buildAddition,
+  buildRecount,
+  COUNTS_OF_61_USD,
+  USD_20_BILL,
+  USD_25_CENT_COIN,
+} from '@test/builders';
 import {
   fillQuantity,
   getFooterText,
@@ -92,14 +98,16 @@ describe('a count that needs a recount first', () => {
 });
 
 describe('a $20 addition dated before the recount that found it', () => {
-  async function renderBackdatedSave() {
+  async function renderBackdatedSave({laterCounts = undefined} = {}) {
     const fixture = await createLedgerFixture({counts: {[USD_20_BILL.id]: 3}});
-    await fixture.ledgerService.saveTransaction(
-      buildRecount(fixture.container, {[USD_20_BILL.id]: 4}),
-    );
-    await renderCount(fixture.platform, 'Add');
+    const {platform, ledgerService, container} = fixture;
+    await ledgerService.saveTransaction(buildRecount(container, {[USD_20_BILL.id]: 4}));
+    if (laterCounts) {
+      await ledgerService.saveTransaction(buildAddition(container, laterCounts));
+    }
+    await renderCount(platform, 'Add');
     await fillQuantity('$20 bills', 1);
-    fixture.platform.dateTimePicker.selectedDate = new Date('2027-01-07T12:00:00Z');
+    platform.dateTimePicker.selectedDate = new Date('2027-01-07T12:00:00Z');
     await pressButton('Date and time: Now');
     await pressButton('Save');
     return fixture;
@@ -120,6 +128,13 @@ describe('a $20 addition dated before the recount that found it', () => {
 
     expect(await screen.findByText('Added $20.00 to Safe')).toBeOnTheScreen();
     expect(await getTotalMinor(container)).toBe(8000);
+  });
+
+  it('does not offer to undo a recount that later entries follow', async () => {
+    await renderBackdatedSave({laterCounts: COUNTS_OF_61_USD});
+
+    expect(await screen.findByText(/^The recount can’t be undone/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'Undo the recount'})).toBeNull();
   });
 
   it('is added to the recount on request', async () => {

@@ -12,7 +12,7 @@ import {
 } from '@test/countHelpers';
 import {dumpTables, failStatements, suspendStatements} from '@test/databaseHelpers';
 import {createLedgerFixture} from '@test/ledgerFixture';
-import {flushUpdates, pressButton, pressControl} from '@test/renderApp';
+import {flushUpdates, openContainer, pressButton, pressControl, renderApp} from '@test/renderApp';
 
 async function renderAddition() {
   const fixture = await createLedgerFixture({counts: COUNTS_OF_61_USD});
@@ -24,9 +24,11 @@ async function renderAddition() {
 describe('states', () => {
   it('shows progress while the denominations load', async () => {
     const {platform} = await createLedgerFixture();
+    await renderApp(platform);
+    await openContainer('Safe');
     suspendStatements(platform, /FROM denominations/);
 
-    await renderCount(platform, 'Add');
+    await pressButton('Add');
 
     expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
   });

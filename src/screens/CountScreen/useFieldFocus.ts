@@ -1,5 +1,5 @@
 import {useEffect, useMemo, useRef, useState} from 'react';
-import {Keyboard, type TextInput} from 'react-native';
+import {Keyboard, Platform, type TextInput} from 'react-native';
 
 import type {Denomination} from '@domain/ledger/denomination';
 
@@ -53,7 +53,7 @@ export function useFieldFocus(denominations: Denomination[]) {
   // Android's Back button hides the keyboard but leaves the field focused.
   const isEditing = focusedFieldId !== null;
   useEffect(() => {
-    if (!isEditing) {
+    if (!isEditing || Platform.OS !== 'android') {
       return undefined;
     }
     const subscription = Keyboard.addListener('keyboardDidHide', finishEditing);

@@ -19,7 +19,7 @@ export function useQuantityCell(side: DraftSide, denominationId: string) {
   );
   // Rejected text stays in the field. Dropping the "." of "1.5" would turn it into 15.
   const [rejectedText, setRejectedText] = useState<string | null>(null);
-  const [errorCode, setErrorCode] = useState<QuantityErrorCode | null>(null);
+  const [error, setError] = useState<{code: QuantityErrorCode; keptQuantity: number} | null>(null);
 
   const {maxQuantity, availableCount} = cell;
   const isRecordedCount = !cell.isEdited && cell.quantity > 0;
@@ -30,7 +30,7 @@ export function useQuantityCell(side: DraftSide, denominationId: string) {
 
   function changeQuantity(nextQuantity: number) {
     setRejectedText(null);
-    setErrorCode(null);
+    setError(null);
     editDraft((draft, records) =>
       setQuantity(draft, {side, denominationId, quantity: nextQuantity}, records),
     );
@@ -42,10 +42,11 @@ export function useQuantityCell(side: DraftSide, denominationId: string) {
       changeQuantity(result.quantity);
     } else {
       setRejectedText(text);
-      setErrorCode(result.code);
+      setError({code: result.code, keptQuantity: quantity});
     }
   }
 
+  const errorCode = error?.keptQuantity === quantity ? error.code : null;
   const errorStatus: CellStatus | null = errorCode && {
     text: t(`count.cell.${errorCode}`, {
       quantity: formatter.formatCount(maxQuantity, {isAlwaysVisible: true}),
@@ -63,7 +64,7 @@ export function useQuantityCell(side: DraftSide, denominationId: string) {
     isAtAvailableCount: quantity === availableCount,
     changeQuantity,
     changeText,
-    /** Shows the last valid quantity again. The message stays until the next edit. */
+    /** Shows the last valid quantity again. The message stays until that quantity changes. */
     discardRejectedText: () => setRejectedText(null),
   };
 }

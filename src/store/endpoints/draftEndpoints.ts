@@ -2,7 +2,7 @@ import type {Draft} from '@domain/count/draft';
 
 import {baseApi, createCommandFn, createQueryFn} from '../baseApi';
 
-export const {useDeleteDraftMutation, useListDraftsQuery} = baseApi.injectEndpoints({
+const draftApi = baseApi.injectEndpoints({
   endpoints: build => ({
     listDrafts: build.query<Draft[], void>({
       queryFn: createQueryFn(({draftService}) => draftService.listDrafts()),
@@ -10,7 +10,17 @@ export const {useDeleteDraftMutation, useListDraftsQuery} = baseApi.injectEndpoi
     }),
     deleteDraft: build.mutation<null, string>({
       queryFn: createCommandFn(({draftService}, id) => draftService.deleteDraft(id)),
+      // The home screen appears before the write finishes, and must no longer offer the draft.
+      onQueryStarted(id, {dispatch}) {
+        dispatch(
+          draftApi.util.updateQueryData('listDrafts', undefined, drafts =>
+            drafts.filter(draft => draft.id !== id),
+          ),
+        );
+      },
       invalidatesTags: ['Draft'],
     }),
   }),
 });
+
+export const {useDeleteDraftMutation, useListDraftsQuery} = draftApi;

@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {type ComponentRef, memo, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 
@@ -25,6 +25,7 @@ interface CountBodyProps {
 }
 
 function CountBodyContent({side, fieldRegistry}: CountBodyProps) {
+  const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const {containers} = useCountContext();
   const {type, hasTargets, hasCells, payingContainer, shortfallContainer} = useDraftSelector(
     (draft, records) => ({
@@ -44,9 +45,13 @@ function CountBodyContent({side, fieldRegistry}: CountBodyProps) {
   }
   return (
     <KeyboardAwareScrollView
+      ref={scrollViewRef}
       bottomOffset={FOCUSED_FIELD_OFFSET}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}>
+      contentContainerStyle={styles.content}
+      // A row can end exactly at the footer, and then only the scroll bar shows that more follow.
+      persistentScrollbar
+      onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}>
       {shortfallContainer && <ShortfallNotice container={shortfallContainer} />}
       {type === 'recount' && <RecountInstructions />}
       {type === 'exchange' && side === 'quantities' && <ExchangeInstructions />}

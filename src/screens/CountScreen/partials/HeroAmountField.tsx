@@ -9,8 +9,14 @@ const MAX_FONT_SIZE = 44;
 const MAX_TEXT_LENGTH = 24;
 const MAX_WIDTH_FRACTION = 0.8;
 const DIGIT_WIDTH_EM = 0.68;
+const SEPARATOR_WIDTH_EM = 0.32;
 const CURSOR_WIDTH = 4;
 const PLACEHOLDER = '0';
+
+function estimateWidthEm(text: string): number {
+  const separatorCount = text.match(/[.,]/g)?.length ?? 0;
+  return (text.length - separatorCount) * DIGIT_WIDTH_EM + separatorCount * SEPARATOR_WIDTH_EM;
+}
 
 interface HeroAmountFieldProps extends TextInputProps {
   currencyCode: string;
@@ -26,7 +32,7 @@ export function HeroAmountField({currencyCode, value, ...inputProps}: HeroAmount
   const maxWidth = useWindowDimensions().width * MAX_WIDTH_FRACTION;
 
   const symbol = getNarrowSymbol(currencyCode);
-  const textWidthEm = (value || PLACEHOLDER).length * DIGIT_WIDTH_EM;
+  const textWidthEm = estimateWidthEm(value || PLACEHOLDER);
   const fontSize = Math.min(MAX_FONT_SIZE, maxWidth / (textWidthEm + symbol.length));
 
   return (

@@ -7,21 +7,25 @@ import {Notice} from '@components/molecules/Notice';
 import {Dialog} from '@components/organisms/Dialog';
 import {showSuccessToast} from '@components/organisms/ToastHost';
 import type {LaterRecount} from '@domain/count/countRecords';
+import type {TransactionType} from '@domain/ledger/transaction';
 import {useFormatter} from '@i18n/FormatterContext';
 import {translateError} from '@i18n/translateError';
+import {useGetTransactionQuery} from '@store/endpoints/historyEndpoints';
 import {useUndoTransactionMutation} from '@store/endpoints/ledgerEndpoints';
 
 interface LaterRecountDialogProps {
   recount: LaterRecount;
+  draftType: TransactionType;
   onSave(): void;
   onClose(): void;
 }
 
 /** Undoing returns to the count, because it changes the limits and the total shown there. */
-export function LaterRecountDialog({recount, onSave, onClose}: LaterRecountDialogProps) {
+export function LaterRecountDialog({recount, draftType, onSave, onClose}: LaterRecountDialogProps) {
   const {t} = useTranslation();
   const {formatShortDate, formatTime} = useFormatter();
   const [undoTransaction, {error, isLoading}] = useUndoTransactionMutation();
+  const {data: transaction} = useGetTransactionQuery(recount.transactionId);
 
   async function undoRecount() {
     const result = await undoTransaction(recount.transactionId);
@@ -34,7 +38,7 @@ export function LaterRecountDialog({recount, onSave, onClose}: LaterRecountDialo
   return (
     <Dialog icon="clipboard-check-outline" title={t('count.laterRecount.title')} onClose={onClose}>
       <AppText variant="callout" color="textSecondary">
-        {t('count.laterRecount.message', {
+        {t(`count.laterRecount.${draftType === 'recount' ? 'replaces' : 'countsTwice'}`, {
           name: recount.containerName,
           date: formatShortDate(recount.occurredAt),
           time: formatTime(recount.occurredAt),
@@ -43,7 +47,13 @@ export function LaterRecountDialog({recount, onSave, onClose}: LaterRecountDialo
       {error && (
         <Notice tone="negative" icon="alert-circle-outline" message={translateError(error, t)} />
       )}
-      <Button label={t('count.laterRecount.undo')} isBusy={isLoading} onPress={undoRecount} />
+      {transaction?.undoBlocker ? (
+        <AppText variant="callout" color="textSecondary">
+          {t('count.laterRecount.notUndoable')}
+        </AppText>
+      ) : (
+        <Button label={t('count.laterRecount.undo')} isBusy={isLoading} onPress={undoRecount} />
+      )}
       <Button
         variant="muted"
         label={t('count.laterRecount.save')}

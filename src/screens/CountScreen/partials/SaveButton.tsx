@@ -42,6 +42,7 @@ export function SaveButton({draft, disabled, onSaved}: SaveButtonProps) {
       {laterRecount && (
         <LaterRecountDialog
           recount={laterRecount}
+          draftType={draft.type}
           onSave={saveDraft}
           onClose={() => setLaterRecount(null)}
         />
