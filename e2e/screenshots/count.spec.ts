@@ -142,10 +142,12 @@ for (const [controlName, screenName] of [
   ['suspendStatements', 'count-loading'],
   ['failStatements', 'count-error'],
 ]) {
-  test(screenName, async ({app, count, captureScreen}) => {
+  test(screenName, async ({app, t, captureScreen}) => {
     await app.launchWithLedger(SAFE_AND_ENVELOPE);
+    await app.openContainer('Safe');
+    await app.getButton(t('containers.actions.add')).waitFor();
     await app.callControl(controlName, 'FROM denominations');
-    await count.openAction('Safe', 'add');
+    await app.pressButton(t('containers.actions.add'));
     await captureScreen(screenName);
   });
 }

@@ -1,3 +1,12 @@
+import {SAFE_AND_ENVELOPE} from './ledgerSeeds';
+
+/** Launches the app and presses a button on the detail screen of "Safe". */
+export async function openCount(app, actionLabel, seed = SAFE_AND_ENVELOPE) {
+  await app.launchWithLedger(seed);
+  await app.openContainer('Safe');
+  await app.pressButton(actionLabel);
+}
+
 /** Types quantities by denomination label, such as `{'$20 bills': 3}`, and closes the keyboard. */
 export async function fillQuantities(app, quantitiesByLabel) {
   for (const [label, quantity] of Object.entries(quantitiesByLabel)) {
