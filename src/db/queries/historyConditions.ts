@@ -50,11 +50,12 @@ export async function createHistoryCondition(
   if (type !== null) {
     conditions.push({sql: 'type = ?', parameters: [type]});
   }
-  if (timeRange !== null) {
-    conditions.push({
-      sql: 'occurred_at BETWEEN ? AND ?',
-      parameters: [timeRange.start, timeRange.end],
-    });
+  // The cursor replaces the bound on its side. Given both, SQLite seeks to the bound and scans.
+  if (timeRange !== null && cursor?.direction !== 'newer') {
+    conditions.push({sql: 'occurred_at >= ?', parameters: [timeRange.start]});
+  }
+  if (timeRange !== null && cursor?.direction !== 'older') {
+    conditions.push({sql: 'occurred_at <= ?', parameters: [timeRange.end]});
   }
   if (search !== null) {
     const currencyCodes = await selectUsedCurrencyCodes(executor);
