@@ -3,8 +3,17 @@ import fs from 'node:fs';
 import {SAFE_AND_ENVELOPE} from './support/ledgerSeeds';
 import {expect, test} from './support/test';
 
-const RENT_TRANSFER = {type: 'transfer', sourceName: 'Safe', targetName: 'Envelope', cash: {bill: {2000: 1}}, note: 'rent'};
-const AFTER_TRANSFER = {...SAFE_AND_ENVELOPE, transactions: [...SAFE_AND_ENVELOPE.transactions, RENT_TRANSFER]};
+const RENT_TRANSFER = {
+  type: 'transfer',
+  sourceName: 'Safe',
+  targetName: 'Envelope',
+  cash: {bill: {2000: 1}},
+  note: 'rent',
+};
+const AFTER_TRANSFER = {
+  ...SAFE_AND_ENVELOPE,
+  transactions: [...SAFE_AND_ENVELOPE.transactions, RENT_TRANSFER],
+};
 
 async function openHistory(app, seed = undefined) {
   await app.launchWithLedger(seed);
@@ -21,14 +30,19 @@ async function downloadText(app, buttonName) {
   return fs.readFileSync(await (await downloadPromise).path(), 'utf8');
 }
 
-test('acceptance 7: undoing a transfer restores the totals, strikes it through and moves Undo', async ({app, page}) => {
+test('acceptance 7: undoing a transfer restores the totals, strikes it through and moves Undo', async ({
+  app,
+  page,
+}) => {
   await openHistory(app, AFTER_TRANSFER);
 
   await app.pressButton('Undo: rent');
   await app.pressButton('Undo');
 
   await expect(app.getText('rent')).toHaveCSS('text-decoration-line', 'line-through');
-  await expect(page.getByRole('button', {name: /^Undo: /})).toHaveAccessibleName('Undo: Cash added');
+  await expect(page.getByRole('button', {name: /^Undo: /})).toHaveAccessibleName(
+    'Undo: Cash added',
+  );
   await app.pressControl('tab', 'Containers');
   await expect(app.getButton('Safe, $61.00')).toBeVisible();
   await expect(app.getButton('Envelope, $0.00')).toBeVisible();
@@ -108,5 +122,43 @@ test('a transaction’s count sheet is shared as text', async ({app}) => {
   await app.pressButton(/^rent,/);
   await app.pressButton('Share count sheet');
 
-  expect(await downloadText(app, 'Share as text')).toContain('From: Safe\nTo: Envelope\nNote: rent');
+  expect(await downloadText(app, 'Share as text')).toContain(
+    'From: Safe\nTo: Envelope\nNote: rent',
+  );
+});
+
+test('Repeat saves the same transfer again', async ({app}) => {
+  await openHistory(app, AFTER_TRANSFER);
+  await app.pressButton(/^rent,/);
+
+  await app.pressButton('Repeat');
+  await app.pressButton('Save');
+  await app.pressButton('Back');
+
+  await expect(getEntries(app.page).filter({hasText: 'rent'})).toHaveCount(2);
+  await app.pressControl('tab', 'Containers');
+  await expect(app.getButton('Envelope, $40.00')).toBeVisible();
+});
+
+test('Reverse corrects an old payment with change, and keeps later entries', async ({app}) => {
+  const payment = {
+    type: 'remove',
+    sourceName: 'Safe',
+    cash: {bill: {2000: 1}},
+    returnedCash: {bill: {500: 1}},
+    note: 'Bakery',
+  };
+  await openHistory(app, {
+    ...SAFE_AND_ENVELOPE,
+    transactions: [...SAFE_AND_ENVELOPE.transactions, payment, RENT_TRANSFER],
+  });
+  await app.pressButton(/^Bakery,/);
+
+  await app.pressButton('Reverse');
+  await app.pressButton('Save');
+  await app.pressButton('Back');
+
+  await expect(app.getButton(/^Reversal: Bakery, \+\$15\.00,/)).toBeVisible();
+  await app.pressControl('tab', 'Containers');
+  await expect(app.getButton('Safe, $41.00')).toBeVisible();
 });

@@ -50,3 +50,32 @@ test('a history of more pages than are kept scrolls to both ends', async ({app, 
     await scrollToEntry(app, `Sale ${SALE_COUNT}`, -1000);
   });
 });
+
+test('Back from an entry returns to the same position', async ({app}) => {
+  await app.launchWithLedger();
+  await app.pressControl('tab', 'History');
+  await app.getText('Bakery').hover();
+  await app.page.mouse.wheel(0, 1000);
+  const marketEntries = app.page.getByRole('button', {name: /^Farmers’ market,/});
+  const entry = app.getButton(await marketEntries.first().getAttribute('aria-label'));
+  await entry.hover();
+  const expectedBounds = await entry.boundingBox();
+
+  await entry.click();
+  await app.getButton('Repeat').waitFor();
+  await app.pressButton('Back');
+
+  await expect.poll(() => entry.boundingBox()).toEqual(expectedBounds);
+});
+
+test('a list that was scrolled down shows a new entry after Save', async ({app}) => {
+  await app.launchWithLedger();
+  await app.pressControl('tab', 'History');
+  await scrollToEntry(app, 'Opening count', 1000);
+
+  await app.pressButton('Count cash');
+  await app.pressButton('Increase $20 bills');
+  await app.pressButton('Save');
+
+  await expect(app.getButton(/^Cash added, \+\$20\.00,/)).toBeInViewport();
+});

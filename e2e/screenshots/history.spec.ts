@@ -1,4 +1,9 @@
-import {LONGEST_NAME, LONGEST_VALUES, SAFE_AND_ENVELOPE, SECOND_LONG_NAME} from '../support/ledgerSeeds';
+import {
+  LONGEST_NAME,
+  LONGEST_VALUES,
+  SAFE_AND_ENVELOPE,
+  SECOND_LONG_NAME,
+} from '../support/ledgerSeeds';
 import {test} from '../support/test';
 
 const LONGEST_TRANSFER = {
@@ -101,7 +106,11 @@ test('transaction detail', async ({app, t, captureScreen}) => {
   await captureScreen('transaction-detail-recount');
 });
 
-test('transaction detail after a failed read, then while loading', async ({app, t, captureScreen}) => {
+test('transaction detail after a failed read, then while loading', async ({
+  app,
+  t,
+  captureScreen,
+}) => {
   await openHistory(app, t);
   await app.getText('Bakery').waitFor();
   await app.callControl('failStatements', 'FROM transaction_lines');

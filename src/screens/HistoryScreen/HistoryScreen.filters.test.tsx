@@ -10,7 +10,10 @@ import {fillField, flushUpdates, pressButton, pressControl} from '@test/renderAp
 async function renderThreeEntries() {
   const fixture = await createHistoryFixture();
   await fixture.ledgerService.saveTransaction(
-    buildRemoval(fixture.safe, ONE_20_USD_BILL, {note: 'Café', occurredAt: '2026-12-20T18:00:00.000Z'}),
+    buildRemoval(fixture.safe, ONE_20_USD_BILL, {
+      note: 'Café',
+      occurredAt: '2026-12-20T18:00:00.000Z',
+    }),
   );
   await renderHistory(fixture.platform);
   return fixture;

@@ -1,9 +1,22 @@
 import {act, screen, within} from '@testing-library/react-native';
 
-import {buildAddition, buildExchange, buildRecount, buildRemoval, USD_10_BILL, USD_20_BILL} from '@test/builders';
+import {
+  buildAddition,
+  buildExchange,
+  buildRecount,
+  buildRemoval,
+  USD_10_BILL,
+  USD_20_BILL,
+} from '@test/builders';
 import {failStatements, suspendStatements} from '@test/databaseHelpers';
 import {createHistoryFixture, ONE_20_USD_BILL} from '@test/historyFixture';
-import {confirmUndo, getEntryLabels, getEntryTitles, getUndoLabels, renderHistory} from '@test/historyScreenHelpers';
+import {
+  confirmUndo,
+  getEntryLabels,
+  getEntryTitles,
+  getUndoLabels,
+  renderHistory,
+} from '@test/historyScreenHelpers';
 import {createLedgerFixture} from '@test/ledgerFixture';
 import {fillField, openContainer, pressButton, pressControl, renderApp} from '@test/renderApp';
 
@@ -49,7 +62,9 @@ it('loads the list on retry after a failed read', async () => {
 it('lists every type of transaction with its signed amount', async () => {
   const {platform, ledgerService, safe, envelope} = await createHistoryFixture();
   await ledgerService.saveTransaction(buildRemoval(safe, ONE_20_USD_BILL, {note: 'Bakery\nRolls'}));
-  await ledgerService.saveTransaction(buildExchange(envelope, ONE_20_USD_BILL, {[USD_10_BILL.id]: 2}));
+  await ledgerService.saveTransaction(
+    buildExchange(envelope, ONE_20_USD_BILL, {[USD_10_BILL.id]: 2}),
+  );
   await ledgerService.saveTransaction(buildRecount(safe, {[USD_20_BILL.id]: 1}));
 
   await renderHistory(platform);
@@ -106,7 +121,9 @@ describe('while another screen changes the ledger', () => {
 
     await deleteEnvelope();
 
-    expect(platform.databaseDriver.onStatement).not.toHaveBeenCalledWith(expect.stringMatching(PAGE_STATEMENT));
+    expect(platform.databaseDriver.onStatement).not.toHaveBeenCalledWith(
+      expect.stringMatching(PAGE_STATEMENT),
+    );
   });
 
   it('shows the change on return', async () => {
@@ -116,7 +133,9 @@ describe('while another screen changes the ledger', () => {
     await deleteEnvelope();
     await pressControl('tab', 'History');
 
-    expect(getEntryLabels()[0]).toBe('rent, −$20.00, Transfer, Safe to (deleted container), Today, 9:41 AM');
+    expect(getEntryLabels()[0]).toBe(
+      'rent, −$20.00, Transfer, Safe to (deleted container), Today, 9:41 AM',
+    );
   });
 });
 

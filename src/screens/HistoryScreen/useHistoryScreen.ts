@@ -1,13 +1,8 @@
-import {nanoid} from '@reduxjs/toolkit';
-import {useMemo} from 'react';
-
 import {useListContainersQuery} from '@store/endpoints/containerEndpoints';
-import {
-  useGetFlowTotalsQuery,
-  useListHistoryInfiniteQuery,
-} from '@store/endpoints/historyEndpoints';
+import {useGetFlowTotalsQuery} from '@store/endpoints/historyEndpoints';
 
 import {useHistoryFilter} from './useHistoryFilter';
+import {useHistoryPages} from './useHistoryPages';
 import {useIsHistoryActive} from './useIsHistoryActive';
 
 /** A null `fixedContainerId` lists all containers and lets the user choose one. */
@@ -17,14 +12,13 @@ export function useHistoryScreen(fixedContainerId: string | null) {
   const filterState = useHistoryFilter(fixedContainerId, containersQuery.data ?? []);
   const {filter, isFiltered} = filterState;
 
-  const listRequest = useMemo(() => ({filter, listId: nanoid()}), [filter]);
-  const pagesQuery = useListHistoryInfiniteQuery(listRequest, {skip: !isActive});
+  const {listId, pagesQuery} = useHistoryPages(filter, isActive);
   const totalsQuery = useGetFlowTotalsQuery(filter, {skip: !isActive || !isFiltered});
 
   return {
     ...filterState,
     fixedContainerId,
-    listId: listRequest.listId,
+    listId,
     hasEntries: pagesQuery.data?.pages.some(page => page.entries.length > 0) ?? false,
     containersQuery,
     pagesQuery,

@@ -1,9 +1,22 @@
 import {screen, within} from '@testing-library/react-native';
 
-import {buildExchange, buildRecount, buildRemoval, USD_5_BILL, USD_10_BILL, USD_20_BILL, USD_25_CENT_COIN} from '@test/builders';
+import {
+  buildExchange,
+  buildRecount,
+  buildRemoval,
+  USD_5_BILL,
+  USD_10_BILL,
+  USD_20_BILL,
+  USD_25_CENT_COIN,
+} from '@test/builders';
 import {failStatements, suspendStatements} from '@test/databaseHelpers';
 import {createHistoryFixture, ONE_20_USD_BILL} from '@test/historyFixture';
-import {confirmUndo, getBreakdownLabels, getEntryTitles, renderTransactionDetail} from '@test/historyScreenHelpers';
+import {
+  confirmUndo,
+  getBreakdownLabels,
+  getEntryTitles,
+  renderTransactionDetail,
+} from '@test/historyScreenHelpers';
 import {fillField, pressButton} from '@test/renderApp';
 
 const BREAKDOWN_STATEMENT = /FROM transaction_lines AS line/;
@@ -31,7 +44,8 @@ it('loads the transaction on retry after a failed read', async () => {
 it.each([
   {
     title: 'Cash removed',
-    buildInput: safe => buildRemoval(safe, ONE_20_USD_BILL, {returnedQuantities: {[USD_5_BILL.id]: 1}}),
+    buildInput: safe =>
+      buildRemoval(safe, ONE_20_USD_BILL, {returnedQuantities: {[USD_5_BILL.id]: 1}}),
     headline: 'Removed',
     amount: '−$15.00',
     rows: ['$20 bills, quantity 1, $20.00', '$5 bills, quantity 1, $5.00'],
@@ -95,7 +109,9 @@ describe('Undo', () => {
 
     await renderTransactionDetail(platform, 'rent');
 
-    expect(screen.getByText('A transfer with a deleted container can’t be undone.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('A transfer with a deleted container can’t be undone.'),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -154,7 +170,9 @@ describe('editing the note', () => {
 describe('the count sheet', () => {
   async function openRecountSheet(settings = {}) {
     const {platform, ledgerService, settingsService, safe} = await createHistoryFixture();
-    await ledgerService.saveTransaction(buildRecount(safe, {[USD_20_BILL.id]: 3}, {note: 'Closing'}));
+    await ledgerService.saveTransaction(
+      buildRecount(safe, {[USD_20_BILL.id]: 3}, {note: 'Closing'}),
+    );
     await settingsService.updateSettings(settings);
     await renderTransactionDetail(platform, 'Closing');
     await pressButton('Share count sheet');

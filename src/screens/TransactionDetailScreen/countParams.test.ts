@@ -10,7 +10,16 @@ function buildDetail(type, sourceContainerId, targetContainerId, overrides = {})
     {denominationId: 'twenty', quantity: 1, direction: 'sourceToTarget'},
     {denominationId: 'five', quantity: 2, direction: 'targetToSource'},
   ];
-  return {type, sourceContainerId, targetContainerId, currencyCode: 'USD', note: 'Bakery', undone: false, lines, ...overrides};
+  return {
+    type,
+    sourceContainerId,
+    targetContainerId,
+    currencyCode: 'USD',
+    note: 'Bakery',
+    undone: false,
+    lines,
+    ...overrides,
+  };
 }
 
 describe('Repeat', () => {
@@ -19,7 +28,12 @@ describe('Repeat', () => {
       type: 'transfer',
       containerId: 'safe',
       currencyCode: 'USD',
-      prefill: {targetContainerId: 'envelope', quantities: {twenty: 1}, returnedQuantities: {five: 2}, note: 'Bakery'},
+      prefill: {
+        targetContainerId: 'envelope',
+        quantities: {twenty: 1},
+        returnedQuantities: {five: 2},
+        note: 'Bakery',
+      },
     });
   });
 
@@ -35,7 +49,12 @@ describe('Reverse', () => {
   it.each([
     ['add', null, 'safe', {type: 'remove', containerId: 'safe'}],
     ['remove', 'safe', null, {type: 'add', containerId: 'safe'}],
-    ['transfer', 'safe', 'envelope', {type: 'transfer', containerId: 'envelope', prefill: {targetContainerId: 'safe'}}],
+    [
+      'transfer',
+      'safe',
+      'envelope',
+      {type: 'transfer', containerId: 'envelope', prefill: {targetContainerId: 'safe'}},
+    ],
     ['transfer', 'safe', 'deleted', {type: 'add', containerId: 'safe'}],
     ['transfer', 'deleted', 'safe', {type: 'remove', containerId: 'safe'}],
   ])('inverts %s from %s to %s', (type, sourceId, targetId, expected) => {
@@ -47,7 +66,11 @@ describe('Reverse', () => {
   it('takes back what was paid and returns the change', () => {
     const {prefill} = getReverseParams(buildDetail('remove', 'safe', null), CONTAINERS, t);
 
-    expect(prefill).toEqual({quantities: {twenty: 1}, returnedQuantities: {five: 2}, note: 'Reversal: Bakery'});
+    expect(prefill).toEqual({
+      quantities: {twenty: 1},
+      returnedQuantities: {five: 2},
+      note: 'Reversal: Bakery',
+    });
   });
 
   it('swaps the sides of an exchange', () => {

@@ -4,7 +4,12 @@ import {createI18n} from '@i18n/createI18n';
 import {createMoneyFormatter} from '@i18n/createMoneyFormatter';
 import {en} from '@i18n/locales/en';
 import {buildDenomination, buildRemoval, COUNTS_OF_61_USD, USD_5_BILL} from '@test/builders';
-import {buildHistoryFilter, createHistoryFixture, createLongHistoryFixture, ONE_20_USD_BILL} from '@test/historyFixture';
+import {
+  buildHistoryFilter,
+  createHistoryFixture,
+  createLongHistoryFixture,
+  ONE_20_USD_BILL,
+} from '@test/historyFixture';
 import {createLedgerFixture} from '@test/ledgerFixture';
 
 function buildExportRequest(overrides = {}) {
@@ -34,12 +39,17 @@ async function exportRows(fixture, overrides = {}) {
 async function createRemovalFixture(overrides = {}) {
   const fixture = await createLedgerFixture({counts: COUNTS_OF_61_USD});
   fixture.platform.clock.advanceTime(60_000);
-  await fixture.ledgerService.saveTransaction(buildRemoval(fixture.container, ONE_20_USD_BILL, overrides));
+  await fixture.ledgerService.saveTransaction(
+    buildRemoval(fixture.container, ONE_20_USD_BILL, overrides),
+  );
   return fixture;
 }
 
 it('writes a byte order mark, a header and one row per transaction with its breakdown', async () => {
-  const fixture = await createRemovalFixture({note: 'Café, ₹', returnedQuantities: {[USD_5_BILL.id]: 1}});
+  const fixture = await createRemovalFixture({
+    note: 'Café, ₹',
+    returnedQuantities: {[USD_5_BILL.id]: 1},
+  });
 
   const text = await exportText(fixture);
 
@@ -68,7 +78,9 @@ it.each([
 });
 
 it('keeps a container name that looks like a formula as text', async () => {
-  const [row] = await exportRows(await createLedgerFixture({name: '=Safe', counts: COUNTS_OF_61_USD}));
+  const [row] = await exportRows(
+    await createLedgerFixture({name: '=Safe', counts: COUNTS_OF_61_USD}),
+  );
 
   expect(row.To).toBe("'=Safe");
 });
@@ -100,7 +112,9 @@ it('marks an undone transaction and leaves it out of Net', async () => {
   const fixture = await createHistoryFixture();
   await fixture.ledgerService.undoTransaction(fixture.transfer.id);
 
-  const [row] = await exportRows(fixture, {filter: buildHistoryFilter({containerId: fixture.safe.id})});
+  const [row] = await exportRows(fixture, {
+    filter: buildHistoryFilter({containerId: fixture.safe.id}),
+  });
 
   expect(row).toMatchObject({Amount: '-20.00', Net: '0.00', Undone: '2027-01-08 09:41:00'});
 });
@@ -118,7 +132,9 @@ describe('a long history', () => {
   it('exports every transaction once', async () => {
     const rows = await exportRows(await createLongHistoryFixture(1100));
 
-    expect(rows.map(row => row.Note)).toEqual(Array.from({length: 1100}, (_, index) => `Sale ${1100 - index}`));
+    expect(rows.map(row => row.Note)).toEqual(
+      Array.from({length: 1100}, (_, index) => `Sale ${1100 - index}`),
+    );
   });
 
   it('reports its progress', async () => {

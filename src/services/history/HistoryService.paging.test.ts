@@ -1,5 +1,10 @@
 import {buildAddition} from '@test/builders';
-import {buildHistoryFilter, createHistoryFixture, createLongHistoryFixture, ONE_20_USD_BILL} from '@test/historyFixture';
+import {
+  buildHistoryFilter,
+  createHistoryFixture,
+  createLongHistoryFixture,
+  ONE_20_USD_BILL,
+} from '@test/historyFixture';
 
 async function readPages(historyService, filter, firstCursor, cursorName) {
   const pages = [await historyService.getPage(filter, firstCursor)];
@@ -14,15 +19,26 @@ function getNotes(pages) {
 }
 
 function buildSaleNotes(newestNumber, oldestNumber) {
-  return Array.from({length: newestNumber - oldestNumber + 1}, (_, index) => `Sale ${newestNumber - index}`);
+  return Array.from(
+    {length: newestNumber - oldestNumber + 1},
+    (_, index) => `Sale ${newestNumber - index}`,
+  );
 }
 
 const TIME_RANGE = {start: '2026-01-01T01:00:00.000Z', end: '2026-01-02T14:00:00.000Z'};
 
 describe.each([
   {scope: 'all containers', getOverrides: () => ({}), expected: buildSaleNotes(150, 1)},
-  {scope: 'one container', getOverrides: ({id}) => ({containerId: id}), expected: buildSaleNotes(150, 1)},
-  {scope: 'a time range', getOverrides: () => ({timeRange: TIME_RANGE}), expected: buildSaleNotes(117, 4)},
+  {
+    scope: 'one container',
+    getOverrides: ({id}) => ({containerId: id}),
+    expected: buildSaleNotes(150, 1),
+  },
+  {
+    scope: 'a time range',
+    getOverrides: () => ({timeRange: TIME_RANGE}),
+    expected: buildSaleNotes(117, 4),
+  },
 ])('paging through $scope', ({getOverrides, expected}) => {
   it('lists each transaction once, newest first, across equal times', async () => {
     const {historyService, container} = await createLongHistoryFixture(150);
@@ -47,7 +63,10 @@ describe.each([
 it('sorts by occurredAt while undo eligibility follows createdAt', async () => {
   const {historyService, ledgerService, safe} = await createHistoryFixture();
   await ledgerService.saveTransaction(
-    buildAddition(safe, ONE_20_USD_BILL, {note: 'backdated', occurredAt: '2026-05-01T10:00:00.000Z'}),
+    buildAddition(safe, ONE_20_USD_BILL, {
+      note: 'backdated',
+      occurredAt: '2026-05-01T10:00:00.000Z',
+    }),
   );
 
   const {entries} = await historyService.getPage(buildHistoryFilter(), null);
@@ -58,4 +77,3 @@ it('sorts by occurredAt while undo eligibility follows createdAt', async () => {
     {note: 'backdated', isUndoable: true},
   ]);
 });
-

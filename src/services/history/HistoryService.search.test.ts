@@ -1,4 +1,10 @@
-import {buildAddition, buildDenomination, USD_1_BILL, USD_25_CENT_COIN, USD_100_BILL} from '@test/builders';
+import {
+  buildAddition,
+  buildDenomination,
+  USD_1_BILL,
+  USD_25_CENT_COIN,
+  USD_100_BILL,
+} from '@test/builders';
 import {buildHistoryFilter} from '@test/historyFixture';
 import {createLedgerFixture} from '@test/ledgerFixture';
 
@@ -18,7 +24,10 @@ async function searchNotes(text, locale = 'en-US') {
     await ledgerService.saveTransaction(input);
   }
 
-  const {entries} = await historyService.getPage(buildHistoryFilter({search: {text, locale}}), null);
+  const {entries} = await historyService.getPage(
+    buildHistoryFilter({search: {text, locale}}),
+    null,
+  );
   return entries.map(entry => entry.note).sort();
 }
 

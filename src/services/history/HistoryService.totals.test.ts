@@ -1,4 +1,12 @@
-import {buildExchange, buildRecount, buildRemoval, EUR_50_BILL, USD_5_BILL, USD_10_BILL, USD_20_BILL} from '@test/builders';
+import {
+  buildExchange,
+  buildRecount,
+  buildRemoval,
+  EUR_50_BILL,
+  USD_5_BILL,
+  USD_10_BILL,
+  USD_20_BILL,
+} from '@test/builders';
 import {buildHistoryFilter, createHistoryFixture, ONE_20_USD_BILL} from '@test/historyFixture';
 
 async function getFlows({historyService}, filterOverrides = {}) {
@@ -40,7 +48,9 @@ it('leaves out an undone transaction', async () => {
 it('leaves out an exchange', async () => {
   const fixture = await createHistoryFixture();
 
-  await fixture.ledgerService.saveTransaction(buildExchange(fixture.safe, ONE_20_USD_BILL, {[USD_10_BILL.id]: 2}));
+  await fixture.ledgerService.saveTransaction(
+    buildExchange(fixture.safe, ONE_20_USD_BILL, {[USD_10_BILL.id]: 2}),
+  );
 
   expect(await getFlows(fixture, {type: 'exchange'})).toEqual([['USD', 0, 0]]);
 });
@@ -66,7 +76,11 @@ it('counts a payment net of its change', async () => {
 it('totals each currency separately', async () => {
   const fixture = await createHistoryFixture();
 
-  await fixture.createContainer({name: 'Wallet', currencyCode: 'EUR', counts: {[EUR_50_BILL.id]: 1}});
+  await fixture.createContainer({
+    name: 'Wallet',
+    currencyCode: 'EUR',
+    counts: {[EUR_50_BILL.id]: 1},
+  });
 
   expect(await getFlows(fixture)).toEqual([
     ['USD', 6100, 0],

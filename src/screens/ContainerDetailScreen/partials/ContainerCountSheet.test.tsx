@@ -14,18 +14,21 @@ async function openCountSheet(settings = {}) {
   return platform;
 }
 
-it.each([false, true])('shares every subtotal when areAmountsHidden is %s', async areAmountsHidden => {
-  const {fileAccess} = await openCountSheet({areAmountsHidden});
+it.each([false, true])(
+  'shares every subtotal when areAmountsHidden is %s',
+  async areAmountsHidden => {
+    const {fileAccess} = await openCountSheet({areAmountsHidden});
 
-  await pressButton('Share as text');
+    await pressButton('Share as text');
 
-  expect(fileAccess.sharedTexts[0].split('\n\n')).toEqual([
-    'Safe\nFriday, January 8, 2027 · 9:41 AM',
-    'Bills: $60.00\n$20 × 3 = $60.00',
-    'Coins: $1.00\n25¢ × 4 = $1.00',
-    'Total (USD): $61.00',
-  ]);
-});
+    expect(fileAccess.sharedTexts[0].split('\n\n')).toEqual([
+      'Safe\nFriday, January 8, 2027 · 9:41 AM',
+      'Bills: $60.00\n$20 × 3 = $60.00',
+      'Coins: $1.00\n25¢ × 4 = $1.00',
+      'Total (USD): $61.00',
+    ]);
+  },
+);
 
 it('says that the text is not encrypted', async () => {
   await openCountSheet();

@@ -29,11 +29,11 @@ export function DayCardSegment({item, children}: {item: HistoryListItem; childre
 }
 
 const useStyles = createStylesHook(colors => ({
-  heading: {paddingHorizontal: 6, paddingTop: SPACING.gap, paddingBottom: 8},
+  heading: {paddingHorizontal: 6, paddingVertical: 8},
   segment: {paddingHorizontal: SPACING.gutter, backgroundColor: colors.surface},
   first: {borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card},
   last: {
-    marginBottom: 4,
+    marginBottom: 8,
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },

@@ -51,7 +51,7 @@ export function FilterBar({history}: {history: HistoryScreenState}) {
   }
 
   return (
-    <View>
+    <View style={styles.bar}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -106,11 +106,12 @@ export function FilterBar({history}: {history: HistoryScreenState}) {
 }
 
 const styles = StyleSheet.create({
+  bar: {paddingBottom: 4},
   // A scroll view clips the chips' hitSlop to its own bounds.
   chips: {
     gap: 8,
     paddingHorizontal: SPACING.gutter,
     paddingVertical: (SIZES.touchTarget - SIZES.chip) / 2,
   },
-  chip: {maxWidth: 280, gap: 2, paddingRight: 8},
+  chip: {maxWidth: 250, gap: 2, paddingRight: 8},
 });

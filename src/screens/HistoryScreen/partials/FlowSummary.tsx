@@ -8,7 +8,7 @@ import {ListCard} from '@components/molecules/ListCard';
 import {Notice} from '@components/molecules/Notice';
 import {countTransactions, type FlowTotal} from '@domain/history/history';
 import {useFormatter} from '@i18n/FormatterContext';
-import {type ColorName, SPACING, useIsLargeText} from '@theme';
+import {type ColorName, SIZES, SPACING, useIsLargeText} from '@theme';
 
 import type {HistoryScreenState} from '../useHistoryScreen';
 
@@ -91,18 +91,19 @@ export function FlowSummary({query, onClear}: FlowSummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  error: {paddingTop: SPACING.gap},
-  summary: {paddingBottom: 4},
+  error: {paddingVertical: 8},
+  summary: {paddingBottom: 8},
   stale: {opacity: 0.4},
   header: {
+    minHeight: SIZES.touchTarget,
+    alignContent: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.gap,
     paddingHorizontal: 6,
-    paddingTop: 10,
-    paddingBottom: 8,
+    paddingVertical: 6,
   },
   figures: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingVertical: SPACING.gap},
   figure: {flexGrow: 1, minWidth: '31%', maxWidth: '100%', gap: 1},

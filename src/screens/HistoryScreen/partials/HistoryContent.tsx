@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
+import {LoadingState} from '@components/molecules/LoadingState';
 import {SearchField} from '@components/molecules/SearchField';
 import {QueryContent} from '@components/templates/QueryContent';
 import type {HistoryPage} from '@domain/history/history';
@@ -24,8 +25,12 @@ export function HistoryContent({history, bottomPadding}: HistoryContentProps) {
   const {selection, isFiltered, pagesQuery, updateSelection, clearSelection} = history;
 
   function renderPages(pages: HistoryPage[], containers: ContainerSummary[]) {
+    if (!history.hasEntries && isFiltered) {
+      return <NoMatches onClear={clearSelection} />;
+    }
     if (!history.hasEntries) {
-      return isFiltered ? <NoMatches onClear={clearSelection} /> : <NoEntries />;
+      // While fetching, `pages` can still be those of a filter that was just cleared.
+      return pagesQuery.isFetching ? <LoadingState /> : <NoEntries />;
     }
     return (
       <HistoryList

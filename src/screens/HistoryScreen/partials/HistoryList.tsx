@@ -1,4 +1,4 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import type {FlashListRef} from '@shopify/flash-list';
 import {type ReactElement, useCallback, useEffect, useMemo, useRef} from 'react';
 
 import {UndoDialog} from '@components/organisms/UndoDialog';
@@ -11,6 +11,7 @@ import {SPACING} from '@theme';
 import {type HistoryListItem, toListItems} from '../mappers';
 import {DayCardSegment} from './DayCardSegment';
 import {HistoryRow} from './HistoryRow';
+import {RestorableFlashList} from './RestorableFlashList';
 
 // In heights of the visible list.
 const PREFETCH_DISTANCE = 1.5;
@@ -68,8 +69,8 @@ export function HistoryList({
 
   return (
     <>
-      <FlashList
-        ref={listRef}
+      <RestorableFlashList
+        listRef={listRef}
         data={items}
         keyExtractor={getItemKey}
         renderItem={renderItem}
