@@ -44,7 +44,7 @@ test('hides the touched values on a press outside the chart', async ({app}) => {
 test('shows the amount of a touched slice', async ({app}) => {
   const card = app.getControl('group', 'Where it is');
 
-  await card.locator('svg').click({force: true, position: {x: 100, y: 56}});
+  await card.locator('svg').click({force: true, position: {x: 95, y: 53}});
 
   await expect(card).toContainText('$21.00');
 });

@@ -49,3 +49,13 @@ test('applies the dark appearance on a light device', async ({app}) => {
 
   await expect(app.getControl('heading', 'Settings')).toHaveCSS('color', 'rgb(242, 242, 250)');
 });
+
+test('offers a newly shown denomination when counting', async ({app}) => {
+  await app.pressButton('Denominations');
+  await app.pressControl('switch', 'Show $2 bills');
+  await app.pressButton('Back');
+
+  await app.pressButton('Count cash');
+
+  await expect(app.getField('$2 bills, quantity')).toBeVisible();
+});

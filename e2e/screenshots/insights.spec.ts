@@ -36,7 +36,7 @@ test('insights', async ({app, t, page, captureScreen}) => {
   await page.getByRole('slider').first().click();
   await captureScreen('insights-balance-selected');
   const sharesCard = app.getControl('group', t('insights.shares.title'));
-  await sharesCard.locator('svg').click({force: true, position: {x: 100, y: 56}});
+  await sharesCard.locator('svg').click({force: true, position: {x: 95, y: 53}});
   await captureScreen('insights-slice-selected');
   await app.pressControl('radio', t('insights.periods.year'));
   await page

@@ -52,6 +52,7 @@ test('denominations with the longest value', async ({app, t, captureScreen}) => 
   await openDenominations(app, t);
   await app.pressButton(t('common.addDenomination.title'));
   await submitValue(app, t, '10000000000');
+  await app.getText(t('settings.denominations.custom')).scrollIntoViewIfNeeded();
   await captureScreen('denominations-longest');
 });
 

@@ -7,7 +7,11 @@ import {TAB_CONTENT_BOTTOM_PADDING} from './TabScreen';
 
 /** The scrolling body of a `TabScreen`. Its end clears the bottom bar. */
 export function TabScrollContent({children}: {children: ReactNode}) {
-  return <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>;
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      {children}
+    </ScrollView>
+  );
 }
 
 const styles = StyleSheet.create({

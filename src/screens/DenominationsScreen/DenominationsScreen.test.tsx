@@ -118,7 +118,7 @@ it('offers only hiding for a custom value that a transaction uses', async () => 
 
   await renderDenominations(fixture);
 
-  expect(await screen.findByText(/in use, so it can only be hidden/)).toBeOnTheScreen();
+  expect(await screen.findByText('In use, can only be hidden')).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: /^Remove/})).toBeNull();
 });
 

@@ -133,11 +133,14 @@ describe('selection', () => {
     expect(chart).toHaveAccessibilityValue({text: 'December 2026: In $0.00 · Out $40.00'});
   });
 
-  it('is cleared when the period changes', async () => {
+  it.each([
+    {role: 'radio', name: 'Year'},
+    {role: 'tab', name: 'Containers'},
+  ])('is cleared by pressing the $name $role', async ({role, name}) => {
     await renderInsights(await createFixture());
     await touchChart(FLOW_CHART_LABEL, 0.4);
 
-    await pressControl('radio', 'Year');
+    await pressControl(role, name);
 
     expect(screen.queryByText(/· Out/, {includeHiddenElements: true})).toBeNull();
   });

@@ -7,7 +7,7 @@ import {IconButton} from '@components/atoms/IconButton';
 import {Toggle} from '@components/atoms/Toggle';
 import type {DenominationListItem} from '@domain/ledger/denomination';
 import {useFormatter} from '@i18n/FormatterContext';
-import {SIZES, SPACING, useIsLargeText} from '@theme';
+import {SIZES, SPACING} from '@theme';
 
 interface DenominationToggleRowProps {
   denomination: DenominationListItem;
@@ -22,57 +22,58 @@ export function DenominationToggleRow({
 }: DenominationToggleRowProps) {
   const {t} = useTranslation();
   const {describeDenomination} = useFormatter();
-  const isLargeText = useIsLargeText();
   const {hidden, isCustom, isRemovable} = denomination;
   const description = describeDenomination(denomination);
 
-  const status = (
-    <>
-      <AppText variant="callout" color={hidden ? 'textSecondary' : 'text'}>
-        {t(hidden ? 'settings.denominations.hidden' : 'settings.denominations.shown')}
-      </AppText>
-      {isCustom && (
-        <AppText variant="caption" color="textSecondary">
-          {t(isRemovable ? 'settings.denominations.custom' : 'settings.denominations.customInUse')}
-        </AppText>
-      )}
-    </>
-  );
-
   return (
     <View style={styles.row}>
-      <View style={styles.controls}>
+      <View style={styles.description}>
         <View style={styles.badge}>
           <DenominationBadge denomination={denomination} />
         </View>
-        <View style={styles.status}>{!isLargeText && status}</View>
-        {isRemovable && (
-          <IconButton
-            icon="trash-can-outline"
-            color="negative"
-            label={t('settings.denominations.remove.open', {denomination: description})}
-            onPress={() => onRemove()}
-          />
-        )}
-        <Toggle
-          label={t('settings.denominations.show', {denomination: description})}
-          isOn={!hidden}
-          onChange={onVisibilityChange}
-        />
+        <View style={styles.status}>
+          <AppText variant="callout" color={hidden ? 'textSecondary' : 'text'}>
+            {t(hidden ? 'settings.denominations.hidden' : 'settings.denominations.shown')}
+          </AppText>
+          {isCustom && (
+            <AppText variant="caption" color="textSecondary">
+              {t(
+                isRemovable
+                  ? 'settings.denominations.custom'
+                  : 'settings.denominations.customInUse',
+              )}
+            </AppText>
+          )}
+        </View>
       </View>
-      {isLargeText && status}
+      {isRemovable && (
+        <IconButton
+          icon="trash-can-outline"
+          color="negative"
+          label={t('settings.denominations.remove.open', {denomination: description})}
+          onPress={() => onRemove()}
+        />
+      )}
+      <Toggle
+        label={t('settings.denominations.show', {denomination: description})}
+        isOn={!hidden}
+        onChange={onVisibilityChange}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {paddingVertical: 4},
-  controls: {
-    minHeight: SIZES.touchTarget,
+  row: {minHeight: SIZES.control, flexDirection: 'row', alignItems: 'center', gap: 8},
+  description: {
+    flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.gap,
+    rowGap: 4,
+    columnGap: SPACING.gap,
+    paddingVertical: 8,
   },
-  badge: {minWidth: 50, maxWidth: '48%', alignItems: 'center'},
-  status: {flex: 1, paddingVertical: 2},
+  badge: {minWidth: 50, maxWidth: '100%', alignItems: 'center'},
+  status: {maxWidth: '100%'},
 });

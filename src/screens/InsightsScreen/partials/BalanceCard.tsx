@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {Amount} from '@components/atoms/Amount';
 import {AppText} from '@components/atoms/AppText';
@@ -11,13 +11,16 @@ import {BalancePlot} from './BalancePlot';
 import {ChartContent} from './ChartContent';
 import type {ChartProps} from './chartProps';
 import {ChartScrubber} from './ChartScrubber';
+import {ChartSummary} from './ChartSummary';
 
 export function BalanceCard({insights, selectedIndex, onSelect}: ChartProps) {
   const {t} = useTranslation();
-  const {areAmountsHidden, formatAmount, formatDate, formatRelativeDay} = useFormatter();
+  const {areAmountsHidden, describeAmount, formatAmount, formatDate, formatRelativeDay} =
+    useFormatter();
   const {balancePoints, bucketUnit, currencyCode, startAt, totalMinor} = insights;
 
   const balances = balancePoints.map(point => point.balanceMinor);
+  const total = describeAmount(totalMinor, currencyCode);
   const changeMinor = totalMinor - (balances[0] ?? 0);
   const change = t(changeMinor === 0 ? 'insights.balance.noChange' : 'insights.balance.change', {
     amount: formatAmount(changeMinor, currencyCode, {hasPlusSign: true}),
@@ -26,14 +29,17 @@ export function BalanceCard({insights, selectedIndex, onSelect}: ChartProps) {
 
   return (
     <HeroCard label={t('insights.balance.title')}>
-      <View accessible style={styles.summary}>
+      <ChartSummary
+        label={areAmountsHidden ? total : `${total}, ${change}`}
+        isTooltipVisible={selectedIndex !== null}
+        style={styles.summary}>
         <Amount amountMinor={totalMinor} currencyCode={currencyCode} size={32} color="onPrimary" />
         {!areAmountsHidden && (
           <AppText variant="caption" color="onPrimarySecondary">
             {change}
           </AppText>
         )}
-      </View>
+      </ChartSummary>
       <ChartContent
         isOnPrimary
         isEmpty={balances.every(balance => balance === 0)}
@@ -66,8 +72,6 @@ export function BalanceCard({insights, selectedIndex, onSelect}: ChartProps) {
 
 const styles = StyleSheet.create({
   summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: SPACING.gap,

@@ -7,7 +7,7 @@ import {useFormatter} from '@i18n/FormatterContext';
 import {MAX_FONT_SCALE, TYPOGRAPHY} from '@theme';
 
 const LABEL_WIDTHS = {day: 46, month: 32, quarter: 50, year: 38};
-const MAX_OVERFLOW = 10;
+const MAX_OVERFLOW = 12;
 
 /** Labels every nth bucket, counted from the last one, so that no two labels overlap. */
 export function BucketLabels({insights, width}: {insights: Insights; width: number}) {

@@ -13,6 +13,7 @@ import {ChartCard} from './ChartCard';
 import {ChartContent} from './ChartContent';
 import type {ChartProps} from './chartProps';
 import {ChartScrubber} from './ChartScrubber';
+import {ChartSummary} from './ChartSummary';
 import {FlowPlot} from './FlowPlot';
 import {LegendSwatch} from './LegendSwatch';
 
@@ -21,20 +22,20 @@ interface FlowTotalProps {
   color: string;
   amountMinor: number;
   currencyCode: string;
+  isTooltipVisible: boolean;
 }
 
-function FlowTotal({label, color, amountMinor, currencyCode}: FlowTotalProps) {
+function FlowTotal({label, color, amountMinor, currencyCode, isTooltipVisible}: FlowTotalProps) {
   const {describeAmount} = useFormatter();
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${label}, ${describeAmount(amountMinor, currencyCode)}`}
+    <ChartSummary
+      isTooltipVisible={isTooltipVisible}
+      label={`${label}, ${describeAmount(amountMinor, currencyCode)}`}
       style={styles.total}>
       <LegendSwatch color={color} />
       <AppText variant="caption">{label}</AppText>
       <Amount isCompact amountMinor={amountMinor} currencyCode={currencyCode} size={13} />
-    </View>
+    </ChartSummary>
   );
 }
 
@@ -53,12 +54,14 @@ export function FlowCard({insights, selectedIndex, onSelect}: ChartProps) {
           <FlowTotal
             label={t('insights.flow.in')}
             color={GRAPHIC_COLORS.green}
+            isTooltipVisible={selectedIndex !== null}
             amountMinor={inMinor}
             currencyCode={currencyCode}
           />
           <FlowTotal
             label={t('insights.flow.out')}
             color={colors.chartOutflow}
+            isTooltipVisible={selectedIndex !== null}
             amountMinor={outMinor}
             currencyCode={currencyCode}
           />
@@ -95,11 +98,5 @@ export function FlowCard({insights, selectedIndex, onSelect}: ChartProps) {
 
 const styles = StyleSheet.create({
   legend: {maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.gap},
-  total: {
-    maxWidth: '100%',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 5,
-  },
+  total: {alignItems: 'center', columnGap: 5},
 });

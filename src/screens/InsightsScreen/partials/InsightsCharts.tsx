@@ -1,4 +1,5 @@
-import {memo, useState} from 'react';
+import {useFocusEffect} from '@react-navigation/native';
+import {memo, useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {TabScrollContent} from '@components/templates/TabScrollContent';
@@ -17,9 +18,10 @@ interface Selection {
   index: number | null;
 }
 
-/** At most one chart has a selection. Pressing outside the charts clears it. */
+/** At most one chart has a selection. Pressing outside the charts or leaving the tab clears it. */
 export const InsightsCharts = memo(({insights}: {insights: Insights}) => {
   const [selection, setSelection] = useState<Selection | null>(null);
+  useFocusEffect(useCallback(() => () => setSelection(null), []));
 
   function getCardProps(chartName: Selection['chartName']): ChartProps {
     const hasSelection = selection?.insights === insights && selection.chartName === chartName;

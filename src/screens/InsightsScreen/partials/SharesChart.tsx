@@ -12,8 +12,8 @@ import {type ChartProps, getFillColor, HIDDEN_FROM_SCREEN_READER} from './chartP
 import {ChartTooltip} from './ChartTooltip';
 import {LegendSwatch} from './LegendSwatch';
 
-const OUTER_RADIUS = 56;
-const INNER_RADIUS = 34;
+const OUTER_RADIUS = 53;
+const INNER_RADIUS = 32;
 // A thinner slice would disappear under the gaps on both of its sides.
 const MIN_SLICE_FRACTION = 0.02;
 
