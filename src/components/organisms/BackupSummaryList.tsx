@@ -5,6 +5,7 @@ import type {BackupSummary} from '@domain/backup/backup';
 import {formatNumber} from '@domain/money/formatMoney';
 import {useFormatter} from '@i18n/FormatterContext';
 
+import {AppText} from '../atoms/AppText';
 import {ListCard} from '../molecules/ListCard';
 import {ListRow} from '../molecules/ListRow';
 import {Section} from '../molecules/Section';
@@ -27,7 +28,12 @@ export function BackupSummaryList({summary}: {summary: BackupSummary}) {
           const value = formatNumber(summary[field], locale);
           return (
             <View key={field} accessible role="group" aria-label={`${title}, ${value}`}>
-              <ListRow icon={icon} tint={tint} title={title} value={value} />
+              <ListRow
+                icon={icon}
+                tint={tint}
+                title={title}
+                accessory={<AppText weight="bold">{value}</AppText>}
+              />
             </View>
           );
         })}

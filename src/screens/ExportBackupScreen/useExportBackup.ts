@@ -44,7 +44,9 @@ export function useExportBackup() {
       control,
       progress,
       onNext: () => setFocus('confirmation'),
-      onSubmit: () => handleSubmit(encryptRecords)(),
+      onSubmit: () => {
+        void handleSubmit(encryptRecords)();
+      },
     },
   };
 }

@@ -37,7 +37,7 @@ export function useImportBackup() {
   }
 
   function chooseFile() {
-    return runTask(async () => {
+    void runTask(async () => {
       const backup = await dispatch(pickBackup(setProgress));
       if (backup !== null) {
         setStep({name: 'passphrase', backup});
@@ -46,14 +46,14 @@ export function useImportBackup() {
   }
 
   function submitPassphrase(backup: PickedBackup, passphrase: string) {
-    return runTask(async () => {
+    void runTask(async () => {
       const {contents, target} = await dispatch(prepareImport(backup, passphrase, setProgress));
       setStep({name: 'preview', contents, target});
     });
   }
 
   function confirmImport(contents: BackupContents, shouldDisconnect: boolean) {
-    return runTask(async () => {
+    void runTask(async () => {
       await dispatch(importBackup(contents, {shouldDisconnect, onProgress: setProgress}));
       showSuccessToast(t('backup.import.done'));
     });

@@ -30,13 +30,10 @@ export class BackupExportService {
   }
 
   async createBackup(passphrase: string, onProgress?: ProgressListener): Promise<ExportedBackup> {
-    const exportedAt = toTimestamp(this.platform.clock.getWallTimeMs());
-    const {payloadText, summary} = await this.database.read(executor =>
-      serializePayload(executor, exportedAt, createStepListener(onProgress, 0, 0.7)),
-    );
-    const bytes = this.codec.encodeFile(await this.codec.encryptPayload(payloadText, passphrase));
+    const {encryptedPayload, summary} = await this.encryptRecords(passphrase, onProgress);
+    const bytes = this.codec.encodeFile(encryptedPayload);
     assertExportableSize(bytes.length);
-    return {fileName: getBackupFileName(exportedAt), bytes, summary};
+    return {fileName: getBackupFileName(summary.exportedAt), bytes, summary};
   }
 
   /** Resolves with true when the system confirms that the file was saved or shared. */
@@ -65,5 +62,14 @@ export class BackupExportService {
       }
       return hasPendingChangeBetween(executor, lastExportAt ?? EPOCH_TIMESTAMP, cutoffAt);
     });
+  }
+
+  /** The payload text does not outlive this call, so it can be collected before encoding. */
+  private async encryptRecords(passphrase: string, onProgress?: ProgressListener) {
+    const exportedAt = toTimestamp(this.platform.clock.getWallTimeMs());
+    const {payloadText, summary} = await this.database.read(executor =>
+      serializePayload(executor, exportedAt, createStepListener(onProgress, 0, 0.7)),
+    );
+    return {encryptedPayload: await this.codec.encryptPayload(payloadText, passphrase), summary};
   }
 }
