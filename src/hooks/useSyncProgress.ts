@@ -7,7 +7,7 @@ import {useAppSelector} from '@store/hooks';
 // A smaller sync finishes before its progress could be read.
 const MIN_VISIBLE_RECORD_COUNT = 500;
 
-/** Null unless a large sync or join is running. `fraction` is 0 while the total is unknown. */
+/** Null unless a large sync or join is running. `fraction` is null while the total is unknown. */
 export function useSyncProgress() {
   const {t} = useTranslation();
   const {locale} = useFormatter();
@@ -21,7 +21,7 @@ export function useSyncProgress() {
     return null;
   }
   return {
-    fraction: totalCount === null ? 0 : completedCount / totalCount,
+    fraction: totalCount === null ? null : completedCount / totalCount,
     label: t(`sync.progress.${phase}`, {
       completed: formatNumber(completedCount, locale),
       total: formatNumber(totalCount ?? 0, locale),

@@ -14,12 +14,12 @@ export interface MergePlan<Entity> {
   pendingIds: string[];
 }
 
-/** A transaction's lines are immutable, so they are not compared. */
 function areVersionsEqual<Entity extends object>(first: Entity, second: Entity): boolean {
   const keys = Object.keys(first) as (keyof Entity)[];
-  return keys.every(key => key === 'lines' || first[key] === second[key]);
+  return keys.every(key => first[key] === second[key]);
 }
 
+/** Versions are compared shallowly, so two equal transactions must share one `lines` array. */
 export function planMerge<Entity extends {id: string}>(
   localEntities: Entity[],
   remoteEntities: Entity[],

@@ -73,7 +73,7 @@ describe('on a device with containers', () => {
 
   it('warns of a duplicate name, then keeps both sets', async () => {
     await renderChoice();
-    expect(await screen.findByText(/^Safe will appear twice/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^“Safe” will appear twice/)).toBeOnTheScreen();
 
     await pressButton('Continue');
 
@@ -84,7 +84,7 @@ describe('on a device with containers', () => {
   it('names what it deletes, then uses only the synced records', async () => {
     await renderChoice();
     await pressControl('radio', /^Use only the synced records/);
-    expect(screen.getByText(/^Safe will be deleted/)).toBeOnTheScreen();
+    expect(screen.getByText(/^“Safe” will be deleted/)).toBeOnTheScreen();
 
     await pressButton('Continue');
     await pressButton('Delete');

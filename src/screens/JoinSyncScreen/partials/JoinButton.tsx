@@ -10,12 +10,13 @@ interface JoinButtonProps {
   onPress(): void;
 }
 
-/** Gives way to a progress bar while a large account is pulled or merged. */
+/** Gives way to a progress bar while a large account is merged. */
 export function JoinButton({label, isBusy, onPress}: JoinButtonProps) {
   const {t} = useTranslation();
   const progress = useSyncProgress();
-  if (isBusy && progress !== null) {
-    return <ProgressIndicator {...progress} />;
+  const busyLabel = progress?.label ?? t('sync.connecting');
+  if (isBusy && progress !== null && progress.fraction !== null) {
+    return <ProgressIndicator label={busyLabel} fraction={progress.fraction} />;
   }
-  return <Button label={isBusy ? t('sync.connecting') : label} isBusy={isBusy} onPress={onPress} />;
+  return <Button label={isBusy ? busyLabel : label} isBusy={isBusy} onPress={onPress} />;
 }

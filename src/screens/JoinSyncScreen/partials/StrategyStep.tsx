@@ -1,7 +1,9 @@
+import type {TFunction} from 'i18next';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {Icon} from '@components/atoms/Icon';
 import {IntroCard} from '@components/molecules/IntroCard';
 import {ListCard} from '@components/molecules/ListCard';
 import {Notice} from '@components/molecules/Notice';
@@ -23,8 +25,17 @@ interface StrategyStepProps {
   onSubmit(strategy: JoinStrategy): void;
 }
 
-function toNameValues(names: string[]) {
-  return {count: names.length, names: names.join(', ')};
+function toNameValues(names: string[], t: TFunction) {
+  const quotedNames = names.map(name => t('sync.choice.quotedName', {name}));
+  return {count: names.length, names: quotedNames.join(', ')};
+}
+
+function RadioIcon({isSelected}: {isSelected: boolean}) {
+  return isSelected ? (
+    <Icon name="radiobox-marked" color="link" />
+  ) : (
+    <Icon name="radiobox-blank" color="textSecondary" />
+  );
 }
 
 export function StrategyStep({preview, isBusy, onSubmit}: StrategyStepProps) {
@@ -35,7 +46,7 @@ export function StrategyStep({preview, isBusy, onSubmit}: StrategyStepProps) {
   const deletedNames = preview.deletedNames[strategy];
   const deletionMessage =
     deletedNames.length > 0
-      ? t(`sync.choice.${strategy}.deletion`, toNameValues(deletedNames))
+      ? t(`sync.choice.${strategy}.deletion`, toNameValues(deletedNames, t))
       : t('sync.choice.unsyncedDeletion');
   const isDestructive = strategy === 'useSynced' || deletedNames.length > 0;
 
@@ -72,6 +83,7 @@ export function StrategyStep({preview, isBusy, onSubmit}: StrategyStepProps) {
               title={t(`sync.choice.${value}.title`)}
               subtitle={t(`sync.choice.${value}.hint`)}
               isSelected={value === strategy}
+              accessory={<RadioIcon isSelected={value === strategy} />}
               disabled={isBusy}
               onPress={() => setStrategy(value)}
             />
@@ -82,7 +94,7 @@ export function StrategyStep({preview, isBusy, onSubmit}: StrategyStepProps) {
         <Notice
           tone="warning"
           icon="content-copy"
-          message={t('sync.choice.duplicates', toNameValues(duplicateNames))}
+          message={t('sync.choice.duplicates', toNameValues(duplicateNames, t))}
         />
       )}
       {isDestructive && (

@@ -33,7 +33,7 @@ function SyncButton() {
   }
   return (
     <Button
-      variant="accent"
+      variant={status === 'syncing' ? 'onPrimary' : 'accent'}
       icon="sync"
       label={t('sync.syncNow')}
       isBusy={status === 'syncing'}
@@ -69,7 +69,14 @@ export function StatusCard() {
             </View>
             {!isLargeText && <Icon name={icon} size={44} color={accentColor} />}
           </View>
-          {progress && <ProgressBar color="accent" trackColor="primaryRaised" {...progress} />}
+          {progress !== null && progress.fraction !== null && (
+            <ProgressBar
+              label={progress.label}
+              fraction={progress.fraction}
+              color="accent"
+              trackColor="primaryRaised"
+            />
+          )}
           <SyncButton />
         </View>
       </HeroCard>

@@ -1,7 +1,8 @@
 import {selectAllContainers} from '@db/queries/containerQueries';
 import {selectAllDenominations} from '@db/queries/denominationQueries';
+import {selectLocalVersions} from '@db/queries/mergeQueries';
 import {countStagedTransactions, deleteStagedRecords} from '@db/queries/stagedRecordQueries';
-import {selectTransactionsWithLines, upsertTransactions} from '@db/queries/transactionQueries';
+import {upsertTransactions} from '@db/queries/transactionQueries';
 import {isTransactionConsistent} from '@domain/ledger/entitySchemas';
 import {getContainerIds, type TransactionWithLines} from '@domain/ledger/transaction';
 import {UnreadableRecordError} from '@domain/sync/errors';
@@ -31,8 +32,7 @@ async function mergeTransactions(
   remoteTransactions: TransactionWithLines[],
   holdingUpdater: HoldingUpdater,
 ): Promise<number> {
-  const ids = remoteTransactions.map(({id}) => id);
-  const localTransactions = await selectTransactionsWithLines(executor, ids);
+  const localTransactions = await selectLocalVersions(executor, remoteTransactions);
   const plan = planMerge(localTransactions, remoteTransactions, mergeTransaction);
   await applyMergePlan(executor, 'transaction', plan, upsertTransactions);
   for (const change of plan.changes) {
