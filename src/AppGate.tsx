@@ -19,8 +19,9 @@ function DatabaseGate({children}: {children: ReactNode}) {
   if (error !== undefined) {
     return <RecoveryScreen error={error} isRetrying={isFetching} onRetry={refetch} />;
   }
+  // `data` would outlive `resetAppState`, which must unmount the screens and reread the lock mode.
   return (
-    <QueryContent query={settingsQuery}>
+    <QueryContent query={{...settingsQuery, data: settingsQuery.currentData}}>
       {({lockMode}) => <LockGate lockMode={lockMode}>{children}</LockGate>}
     </QueryContent>
   );

@@ -1,4 +1,3 @@
-import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {showErrorToast} from '@components/organisms/ToastHost';
@@ -16,14 +15,7 @@ export function useSettingsQuery() {
 /** The stored settings, or the defaults until they have been read. */
 export function useSettings(): Settings {
   const {data: settings} = useSettingsQuery();
-  // Keeps the theme and the language from flickering while `resetAppState` reloads the settings.
-  const previousSettings = useRef(DEFAULT_SETTINGS);
-  useEffect(() => {
-    if (settings !== undefined) {
-      previousSettings.current = settings;
-    }
-  }, [settings]);
-  return settings ?? previousSettings.current;
+  return settings ?? DEFAULT_SETTINGS;
 }
 
 /** Returns a function that stores changed settings, and shows a toast when that fails. */

@@ -1,0 +1,41 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {PASSPHRASE, readFixtureFile} from '@test/backupFixture';
+import {renderUnlockedApp, sendToBackground} from '@test/lockHelpers';
+import {fillField, pressButton, pressControl} from '@test/renderApp';
+
+async function renderImportPreview() {
+  const {platform} = await renderUnlockedApp('pin');
+  platform.fileAccess.fileToPick = {
+    name: 'sample-backup.json',
+    bytes: readFixtureFile('sample-backup.json'),
+  };
+  await pressControl('tab', 'Settings');
+  await pressButton('Import backup');
+  await pressButton('Choose file');
+  await fillField('Passphrase', PASSPHRASE);
+  await pressButton('Open backup');
+  await screen.findByRole('button', {name: 'Replace my records'});
+  return platform;
+}
+
+it('returns to Containers, still unlocked, after an import', async () => {
+  await renderImportPreview();
+
+  await pressButton('Replace my records');
+
+  expect(await screen.findByText('Dinars')).toBeVisible();
+});
+
+it('keeps the app locked when an import completes behind the lock screen', async () => {
+  const platform = await renderImportPreview();
+  let resumeStatements;
+  const resumePromise = new Promise(resolve => (resumeStatements = resolve));
+  platform.databaseDriver.onStatement = () => resumePromise;
+  fireEvent.press(screen.getByRole('button', {name: 'Replace my records'}));
+  await sendToBackground(platform, 61);
+
+  resumeStatements();
+
+  expect(await screen.findByText('Dinars', {includeHiddenElements: true})).not.toBeVisible();
+});
