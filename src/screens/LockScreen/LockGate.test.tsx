@@ -2,6 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 import {DeviceEventEmitter, Keyboard} from 'react-native';
 
 import {showSuccessToast} from '@components/organisms/ToastHost';
+import {fillQuantity, getFooterText} from '@test/countHelpers';
 import {suspendStatements} from '@test/databaseHelpers';
 import {
   createLockFixture,
@@ -11,7 +12,7 @@ import {
   sendToBackground,
   submitPin,
 } from '@test/lockHelpers';
-import {fillField, flushUpdates, openContainer, pressButton, renderApp} from '@test/renderApp';
+import {flushUpdates, openContainer, pressButton, renderApp} from '@test/renderApp';
 
 import {PrivacyCover} from './PrivacyCover';
 
@@ -87,15 +88,26 @@ describe('after 61 seconds in the background', () => {
     expect(screen.getByRole('button', {name: 'Edit'})).toBeOnTheScreen();
   });
 
-  it('resumes a form after unlocking', async () => {
+  it('resumes an unfinished count after unlocking', async () => {
     const {platform} = await renderUnlockedApp('pin');
-    await pressButton('New container');
-    await fillField('Name', 'Vacation');
+    await openContainer('Safe');
+    await pressButton('Add');
+    await fillQuantity('$20 bills', 7);
 
     await sendToBackground(platform, 61);
     await submitPin(PIN);
 
-    expect(screen.getByDisplayValue('Vacation')).toBeVisible();
+    expect(getFooterText(/\$140\.00/)).toBeVisible();
+  });
+
+  it('releases the keep-awake of an open count', async () => {
+    const {platform} = await renderUnlockedApp('pin');
+    await openContainer('Safe');
+    await pressButton('Add');
+
+    await sendToBackground(platform, 61);
+
+    expect(platform.keepAwake.isActive).toBe(false);
   });
 
   it('closes an open sheet', async () => {

@@ -6,7 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '@components/atoms/AppText';
 import {IconButton} from '@components/atoms/IconButton';
 import {Logo} from '@components/atoms/Logo';
-import {createStylesHook, SPACING} from '@theme';
+import {createStylesHook, SPACING, useIsLargeText} from '@theme';
 
 const MIN_REGULAR_HEIGHT = 760;
 
@@ -29,15 +29,20 @@ export function LockLayout({title, message, controls, onCancel, children}: LockL
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompactHeight();
+  const isLargeText = useIsLargeText();
+  // Beside a Cancel button, the logo keeps the title from overlapping that button.
+  const isLogoVisible = !isCompact || !isLargeText || onCancel !== undefined;
 
   return (
     <View style={[styles.screen, {paddingTop: insets.top, paddingBottom: insets.bottom}]}>
       <StatusBar barStyle="light-content" />
       <ScrollView
         bounces={false}
+        // Taps in the Forgot PIN dialog pass through this ancestor.
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, isCompact && styles.compactContent]}>
         <View style={styles.header}>
-          <Logo size={isCompact ? 52 : 72} />
+          {isLogoVisible && <Logo size={isCompact ? 52 : 72} />}
           <AppText
             role="heading"
             variant="title"
