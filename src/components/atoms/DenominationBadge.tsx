@@ -21,7 +21,15 @@ function getDenominationTint({currencyCode, kind, valueMinor}: FaceValue): TintN
   return BILL_TINTS[index % BILL_TINTS.length] ?? 'silver';
 }
 
-export function DenominationBadge({denomination}: {denomination: FaceValue}) {
+interface DenominationBadgeProps {
+  denomination: FaceValue;
+  maxFontScale?: number;
+}
+
+export function DenominationBadge({
+  denomination,
+  maxFontScale = MAX_FONT_SCALE.compact,
+}: DenominationBadgeProps) {
   const {formatFaceValue} = useFormatter();
   const {background, foreground} = TINTS[getDenominationTint(denomination)];
   const isBill = denomination.kind === 'bill';
@@ -36,7 +44,7 @@ export function DenominationBadge({denomination}: {denomination: FaceValue}) {
         variant="caption"
         weight="bold"
         align="center"
-        maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
+        maxFontSizeMultiplier={maxFontScale}
         style={[{color: foreground}, !isBill && styles.coinLabel]}>
         {formatFaceValue(denomination)}
       </AppText>

@@ -43,7 +43,13 @@ export function TextButton({
 }
 
 const styles = StyleSheet.create({
-  button: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 5},
+  button: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+  },
   standalone: {minHeight: SIZES.touchTarget},
   label: {flexShrink: 1},
 });
