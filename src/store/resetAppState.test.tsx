@@ -1,11 +1,16 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {StatusBar} from 'react-native';
 
 import {PASSPHRASE, readFixtureFile} from '@test/backupFixture';
-import {renderUnlockedApp, sendToBackground} from '@test/lockHelpers';
-import {fillField, pressButton, pressControl} from '@test/renderApp';
+import {suspendStatements} from '@test/databaseHelpers';
+import {createLockFixture, PIN, sendToBackground, submitPin} from '@test/lockHelpers';
+import {fillField, pressButton, pressControl, renderApp} from '@test/renderApp';
 
 async function renderImportPreview() {
-  const {platform} = await renderUnlockedApp('pin');
+  const {platform, settingsService} = await createLockFixture('pin');
+  await settingsService.updateSettings({appearance: 'dark'});
+  await renderApp(platform);
+  await submitPin(PIN);
   platform.fileAccess.fileToPick = {
     name: 'sample-backup.json',
     bytes: readFixtureFile('sample-backup.json'),
@@ -38,4 +43,14 @@ it('keeps the app locked when an import completes behind the lock screen', async
   resumeStatements();
 
   expect(await screen.findByText('Dinars', {includeHiddenElements: true})).not.toBeVisible();
+});
+
+it('keeps the dark theme while the settings reload', async () => {
+  const platform = await renderImportPreview();
+  suspendStatements(platform, /FROM settings/);
+
+  await pressButton('Replace my records');
+
+  await screen.findByLabelText('Loading');
+  expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('light-content');
 });
