@@ -29,6 +29,11 @@ function openFilter(app, t, filterName) {
   return app.pressButton(new RegExp(`^${t(`history.filters.${filterName}.title`)}: `));
 }
 
+async function selectType(app, t, type) {
+  await openFilter(app, t, 'type');
+  await app.pressControl('radio', t(`history.types.${type}`));
+}
+
 test('history', async ({app, t, captureScreen}) => {
   await openHistory(app, t);
   await captureScreen('history');
@@ -99,9 +104,11 @@ test('transaction detail', async ({app, t, captureScreen}) => {
   await app.pressButton(t('history.note.edit'));
   await captureScreen('transaction-detail-note');
   await app.pressButton(t('common.back'));
+  await selectType(app, t, 'remove');
   await app.pressButton(new RegExp(`^Stall fee,.*${t('history.undone')}`));
   await captureScreen('transaction-detail-undone');
   await app.pressButton(t('common.back'));
+  await selectType(app, t, 'recount');
   await app.pressButton(new RegExp(`^${t('history.types.recount')},`));
   await captureScreen('transaction-detail-recount');
 });

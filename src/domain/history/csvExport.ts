@@ -20,7 +20,7 @@ export const CSV_COLUMNS = [
 export type CsvRow = Record<(typeof CSV_COLUMNS)[number], string>;
 
 /** The text of the file in the user's language. */
-export interface CsvLabels {
+interface CsvLabels {
   header: CsvRow;
   types: Record<TransactionType, string>;
   deletedContainer: string;

@@ -34,11 +34,11 @@ export function FilterBar({history}: {history: HistoryScreenState}) {
 
   function renderChip(filterName: FilterName) {
     const selectedLabel = selectedLabels[filterName];
-    const label = selectedLabel ?? t(`history.filters.${filterName}.all`);
+    const valueLabel = selectedLabel ?? t(`history.filters.${filterName}.all`);
     return (
       <Chip
-        label={label}
-        aria-label={`${t(`history.filters.${filterName}.title`)}: ${label}`}
+        label={selectedLabel ?? t(`history.filters.${filterName}.placeholder`)}
+        aria-label={`${t(`history.filters.${filterName}.title`)}: ${valueLabel}`}
         variant={selectedLabel === null ? 'surface' : 'selected'}
         trailingIcon="chevron-down"
         style={styles.chip}

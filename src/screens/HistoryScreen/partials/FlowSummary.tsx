@@ -32,7 +32,7 @@ function FlowTotalRow({total}: {total: FlowTotal}) {
           currencyCode={currencyCode}
           size={17}
           color={amountMinor === 0 ? 'text' : color}
-          maxWidthFraction={isLargeText ? 0.75 : 0.38}
+          maxWidthFraction={isLargeText ? 0.75 : 0.25}
         />
       </View>
     );

@@ -23,6 +23,7 @@ interface HistoryContentProps {
 export function HistoryContent({history, bottomPadding}: HistoryContentProps) {
   const {t} = useTranslation();
   const {selection, isFiltered, pagesQuery, updateSelection, clearSelection} = history;
+  const isListShown = history.hasEntries && !pagesQuery.isError;
 
   function renderPages(pages: HistoryPage[], containers: ContainerSummary[]) {
     if (!history.hasEntries && isFiltered) {
@@ -48,7 +49,7 @@ export function HistoryContent({history, bottomPadding}: HistoryContentProps) {
   }
 
   return (
-    <>
+    <View style={[styles.content, !isListShown && {paddingBottom: bottomPadding}]}>
       {selection.searchText !== null && (
         <View style={styles.search}>
           <SearchField
@@ -68,10 +69,11 @@ export function HistoryContent({history, bottomPadding}: HistoryContentProps) {
           </QueryContent>
         )}
       </QueryContent>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  content: {flex: 1},
   search: {paddingHorizontal: SPACING.gutter, paddingBottom: 8},
 });

@@ -10,10 +10,14 @@ import {TextButton} from '@components/atoms/TextButton';
 import {Touchable} from '@components/atoms/Touchable';
 import type {HistoryEntry} from '@domain/history/history';
 import type {ContainerSummary} from '@domain/ledger/container';
+import {useFormatter} from '@i18n/FormatterContext';
 import {SPACING, useIsLargeText} from '@theme';
 
 import {TYPE_TILES} from '../typeTiles';
 import {useEntryText} from '../useEntryText';
+
+// A longer amount would leave no room for the title on a small phone.
+const MAX_INLINE_AMOUNT_LENGTH = 14;
 
 interface HistoryRowProps {
   entry: HistoryEntry;
@@ -25,6 +29,7 @@ interface HistoryRowProps {
 function HistoryRowContent({entry, containers, viewedContainerId, onUndo}: HistoryRowProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {formatAmount} = useFormatter();
   const isLargeText = useIsLargeText();
   const {title, subtitle, signedAmount, accessibilityLabel} = useEntryText(
     entry,
@@ -33,45 +38,50 @@ function HistoryRowContent({entry, containers, viewedContainerId, onUndo}: Histo
   );
   const {icon, tint} = TYPE_TILES[entry.type];
   const textColor = entry.undone ? 'textSecondary' : 'text';
+  const amountText = formatAmount(signedAmount.amountMinor, entry.currencyCode, signedAmount);
+  const isStacked = isLargeText || amountText.length > MAX_INLINE_AMOUNT_LENGTH;
+  const isAmountInUndoColumn = entry.isUndoable && !isStacked;
 
   const amount = (
     <Amount
       {...signedAmount}
       size={17}
+      align="right"
       color={signedAmount.hasPlusSign && !entry.undone ? 'positive' : textColor}
-      maxWidthFraction={isLargeText ? 0.6 : 0.32}
+      maxWidthFraction={isStacked ? 0.75 : 0.3}
       isStruckThrough={entry.undone}
     />
   );
 
   // Undo is a sibling of the row's button, because a screen reader cannot reach a nested control.
   return (
-    <View style={!isLargeText && styles.row}>
+    <View style={!isStacked && styles.row}>
       <Touchable
         aria-label={accessibilityLabel}
-        style={[styles.button, !isLargeText && styles.fill]}
+        style={[styles.button, !isStacked && [styles.row, styles.fill]]}
         onPress={() => navigation.navigate('TransactionDetail', {transactionId: entry.id})}>
-        <IconTile icon={icon} tint={entry.undone ? 'silver' : tint} />
-        <View style={styles.fill}>
-          <AppText
-            weight="semibold"
-            color={textColor}
-            numberOfLines={isLargeText ? 2 : 1}
-            style={entry.undone && styles.struckThrough}>
-            {title}
-          </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-            {subtitle}
-          </AppText>
-          {isLargeText && amount}
+        <View style={[styles.row, !isStacked && styles.fill]}>
+          <IconTile icon={icon} tint={entry.undone ? 'silver' : tint} />
+          <View style={styles.fill}>
+            <AppText
+              weight="semibold"
+              color={textColor}
+              numberOfLines={isLargeText ? 2 : 1}
+              style={entry.undone && styles.struckThrough}>
+              {title}
+            </AppText>
+            <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+              {subtitle}
+            </AppText>
+          </View>
         </View>
-        {!isLargeText && !entry.isUndoable && amount}
+        {!isAmountInUndoColumn && amount}
       </Touchable>
       {entry.isUndoable && (
-        <View style={styles.undoColumn}>
-          {!isLargeText && amount}
+        <View style={[styles.undoColumn, isStacked && styles.stackedUndoColumn]}>
+          {isAmountInUndoColumn && amount}
           <TextButton
-            isInline
+            isInline={!isStacked}
             icon="undo-variant"
             label={t('history.undo.action')}
             aria-label={t('history.undo.rowAction', {title})}
@@ -86,14 +96,11 @@ function HistoryRowContent({entry, containers, viewedContainerId, onUndo}: Histo
 export const HistoryRow = memo(HistoryRowContent);
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: SPACING.gap},
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.gap,
-    paddingVertical: SPACING.gap,
-  },
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.gap},
+  button: {gap: 4, paddingVertical: SPACING.gap},
   fill: {flex: 1},
   struckThrough: {textDecorationLine: 'line-through'},
-  undoColumn: {alignItems: 'flex-end', justifyContent: 'center', gap: 2, paddingVertical: 13},
+  // The padding keeps the button's hitSlop within the bounds of its parent.
+  undoColumn: {alignItems: 'flex-end', gap: 2, paddingVertical: 13},
+  stackedUndoColumn: {marginTop: -SPACING.gap, paddingVertical: 0},
 });
