@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import type {BackupSummary} from '@domain/backup/backup';
 import {formatNumber} from '@domain/money/formatMoney';
 import {useFormatter} from '@i18n/FormatterContext';
+import {useIsLargeText} from '@theme';
 
 import {AppText} from '../atoms/AppText';
 import {ListCard} from '../molecules/ListCard';
@@ -20,6 +21,7 @@ const ROWS = [
 export function BackupSummaryList({summary}: {summary: BackupSummary}) {
   const {t} = useTranslation();
   const {locale} = useFormatter();
+  const isLargeText = useIsLargeText();
   return (
     <Section title={t('backup.summary.title')}>
       <ListCard>
@@ -32,7 +34,8 @@ export function BackupSummaryList({summary}: {summary: BackupSummary}) {
                 icon={icon}
                 tint={tint}
                 title={title}
-                accessory={<AppText weight="bold">{value}</AppText>}
+                value={isLargeText ? value : undefined}
+                accessory={!isLargeText && <AppText weight="bold">{value}</AppText>}
               />
             </View>
           );

@@ -85,7 +85,7 @@ describe('backup reminder', () => {
   it('leaves no notice once dismissed', async () => {
     await renderHomeAfter31Days();
 
-    await pressButton('Remind me later');
+    await pressButton('Later');
 
     expect(screen.queryByText('Back up now')).toBeNull();
   });

@@ -23,6 +23,8 @@ export function FileStep({progress, error, onChoose}: FileStepProps) {
   const isReading = progress !== null && progress > 0;
   return (
     <ScrollContent
+      // Remounting scrolls to the top, where the error appears.
+      key={error?.code}
       footer={
         isReading ? (
           <ProgressIndicator label={t('backup.import.reading')} fraction={progress} />

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@components/atoms/Button';
@@ -6,6 +6,7 @@ import {TextButton} from '@components/atoms/TextButton';
 import {IntroCard} from '@components/molecules/IntroCard';
 import {ProgressIndicator} from '@components/molecules/ProgressIndicator';
 import {SecretField} from '@components/molecules/SecretField';
+import {OverlaysBlockedContext} from '@components/organisms/ModalOverlay';
 import {ScrollContent} from '@components/templates/ScrollContent';
 import type {ErrorPayload} from '@domain/AppError';
 import {translateError} from '@i18n/translateError';
@@ -30,6 +31,7 @@ export function PassphraseStep({
 }: PassphraseStepProps) {
   const {t} = useTranslation();
   const [passphrase, setPassphrase] = useState('');
+  const isAppLocked = useContext(OverlaysBlockedContext);
   const isIdle = progress === null;
   return (
     <ScrollContent
@@ -51,7 +53,8 @@ export function PassphraseStep({
         message={fileName}
       />
       <SecretField
-        autoFocus
+        // The picker can return to a locked app, whose PIN pad the keyboard would cover.
+        autoFocus={!isAppLocked}
         label={t('backup.passphrase')}
         hint={t('backup.import.passphraseHint')}
         errorMessage={error === null ? undefined : translateError(error, t)}
