@@ -9,7 +9,7 @@ import {
   submitPassphrase,
 } from '../support/backupActions';
 import {SAFE_AND_ENVELOPE} from '../support/ledgerSeeds';
-import {test} from '../support/test';
+import {test} from '../support/syncTest';
 
 test('home notices', async ({app, page, captureScreen}) => {
   await app.launchWithLedger({...SAFE_AND_ENVELOPE, settings: {isProtectionOfferDismissed: false}});
@@ -65,4 +65,16 @@ test('import', async ({app, t, captureScreen}) => {
   await app.callControl('suspendStatements', 'INSERT INTO holdings');
   await app.pressButton(t('common.retry'));
   await captureScreen('backup-import-progress');
+});
+
+test('import on an offline device that syncs', async ({app, sync, t, captureScreen}) => {
+  await app.launchWithLedger(SAFE_AND_ENVELOPE);
+  await sync.startSync(app);
+  await app.callControl('setAirplaneMode', true);
+  await openImport(app, t);
+  await chooseFile(app, t, SAMPLE_BACKUP_PATH);
+  await submitPassphrase(app, t);
+  await app.pressButton(t('backup.import.replace'));
+  await app.getButton(t('backup.import.disconnect')).waitFor();
+  await captureScreen('backup-import-sync-error');
 });
