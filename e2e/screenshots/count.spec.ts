@@ -51,6 +51,17 @@ test('add', async ({app, count, t, captureScreen}) => {
   await captureScreen('count-saved');
 });
 
+test('uncommon and custom denominations', async ({app, count, t, captureScreen}) => {
+  await app.launchWithLedger(SAFE_AND_ENVELOPE);
+  await count.openAction('Safe', 'add');
+  await app.pressButton(t('count.showUncommon'));
+  await count.fillQuantity('coin', '50¢', '1.5');
+  await captureScreen('count-uncommon-invalid');
+  await count.closeKeyboard();
+  await app.pressButton(t('common.addDenomination.title'));
+  await captureScreen('count-add-denomination');
+});
+
 test('transfer', async ({app, count, t, captureScreen}) => {
   await app.launchWithLedger();
   await count.openAction('Home safe', 'transfer');

@@ -12,7 +12,7 @@ import {type Candidate, suggestAtLeast, suggestAtMost} from './suggestQuantities
 type AmountEntryErrorCode =
   'amountNotPositive' | 'amountTooLarge' | 'amountNotHeld' | 'nothingToMove';
 
-export type AmountEntryResult =
+type AmountEntryResult =
   {isValid: true; draft: Draft} | {isValid: false; error: {code: AmountEntryErrorCode}};
 
 function rejectEntry(code: AmountEntryErrorCode): AmountEntryResult {

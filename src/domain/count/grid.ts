@@ -5,7 +5,7 @@ import {type CountRecords, findAvailableCounts} from './countRecords';
 import type {Draft, DraftSide} from './draft';
 import {getCountedQuantities, sumValueMinor} from './draftTotals';
 
-export interface GridColumn {
+interface GridColumn {
   /** Null for a column that continues the one before it. */
   kind: DenominationKind | null;
   denominations: Denomination[];

@@ -52,7 +52,7 @@ function findTotalBlocker(draft: Draft, {countedMinor, netMinor}: DraftTotals): 
   if (expectedMinor !== null && countedMinor < expectedMinor) {
     return {reason: 'underpaid', differenceMinor: expectedMinor - countedMinor};
   }
-  if (countedMinor === 0 && draft.type !== 'recount') {
+  if (countedMinor === 0 && netMinor === 0 && draft.type !== 'recount') {
     return {reason: 'empty'};
   }
   if (expectedMinor !== null && netMinor !== expectedMinor) {

@@ -9,7 +9,7 @@ export interface Candidate {
   maxQuantity: number;
 }
 
-export interface Suggestion {
+interface Suggestion {
   quantities: Quantities;
   /** How much more than the requested amount `quantities` is worth. */
   excessMinor: number;

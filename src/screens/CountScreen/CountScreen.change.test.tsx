@@ -42,6 +42,19 @@ describe('Change', () => {
     expect(await getCounts(container)).toEqual(expected);
   });
 
+  it('stays reachable after the payment is cleared', async () => {
+    await renderSafe('Remove');
+    await fillQuantity('$20 bills', 1);
+    await pressButton('Change');
+    await fillQuantity('$5 bills', 1);
+    await pressButton('Back');
+
+    await fillQuantity('$20 bills', 0);
+
+    expect(getFooterText('The change is too large for this amount')).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Change'})).toBeOnTheScreen();
+  });
+
   it('returns to the count when the target has no change', async () => {
     await renderSafe('Transfer');
     await fillQuantity('$20 bills', 1);

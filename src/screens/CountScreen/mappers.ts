@@ -31,10 +31,7 @@ export function getCellStatus(
   {t, formatter: {formatCount, areAmountsHidden}}: Omit<TextContext, 'records'>,
 ): CellStatus | null {
   if (availableCount !== null) {
-    const values = {
-      count: areAmountsHidden ? 0 : availableCount,
-      quantity: formatCount(availableCount),
-    };
+    const values = {quantity: formatCount(availableCount)};
     return quantity > availableCount
       ? {text: t('count.cell.onlyAvailable', values), tone: 'negative'}
       : {text: t('count.cell.available', values), tone: 'textSecondary'};

@@ -17,7 +17,7 @@ import {ReturnSummary} from './ReturnSummary';
 import {ShortfallNotice} from './ShortfallNotice';
 
 // The height of the footer on the keyboard at the largest text size, and a margin.
-const FOCUSED_FIELD_OFFSET = 110;
+const FOCUSED_FIELD_OFFSET = 124;
 
 interface CountBodyProps {
   side: DraftSide;

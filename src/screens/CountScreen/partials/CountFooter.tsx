@@ -6,11 +6,10 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '@components/atoms/Button';
 import {ActionBar} from '@components/organisms/ActionBar';
 import {DiscardDialog} from '@components/organisms/DiscardDialog';
-import {type DraftSide, isMovementType} from '@domain/count/draft';
-import {sumValueMinor} from '@domain/count/draftTotals';
+import {type DraftSide, hasEnteredQuantities, isMovementType} from '@domain/count/draft';
 import {findSaveBlocker} from '@domain/count/saveBlocker';
 import {useFormatter} from '@i18n/FormatterContext';
-import {SPACING} from '@theme';
+import {SPACING, useIsLargeText} from '@theme';
 
 import {useCountContext, useDraftSelector} from '../CountContext';
 import {getFooterSummary} from '../footerSummary';
@@ -34,16 +33,18 @@ export function CountFooter({side, fieldFocus, onSideChange}: CountFooterProps) 
   const {t} = useTranslation();
   const formatter = useFormatter();
   const insets = useSafeAreaInsets();
+  const isStacked = useIsLargeText();
   const {records} = useCountContext();
   const draft = useDraftSelector(currentDraft => currentDraft);
   const {discardPrompt, exitScreen} = useDraftExit(draft, side, onSideChange);
 
   const blocker = findSaveBlocker(draft, records);
   const summary = getFooterSummary({draft, side, blocker, records, t, formatter});
-  const hasCash = sumValueMinor(draft.quantities, records.denominations) > 0;
+  const hasCash = hasEnteredQuantities(draft);
   const isMovementStep = side === 'quantities' && isMovementType(draft.type);
   const isEditing = fieldFocus.focusedFieldId !== null;
   const openSecondStep = () => onSideChange('returnedQuantities');
+  const caption = <FooterCaption draft={draft} summary={summary} blocker={blocker} />;
 
   return (
     <KeyboardStickyView offset={{opened: Math.max(insets.bottom, SPACING.gap) - KEYBOARD_PADDING}}>
@@ -60,8 +61,11 @@ export function CountFooter({side, fieldFocus, onSideChange}: CountFooterProps) 
               onEditNote={() => fieldFocus.registry.focusField(NOTE_FIELD_ID)}
               onOpenChange={isMovementStep && hasCash ? openSecondStep : undefined}
             />
-            <View style={styles.mainRow}>
-              <RunningAmount draft={draft} summary={summary} isEditable={isMovementStep} />
+            <View style={[styles.main, !isStacked && styles.sideBySide]}>
+              <View style={!isStacked && styles.amount}>
+                <RunningAmount draft={draft} summary={summary} isEditable={isMovementStep} />
+                {isStacked && caption}
+              </View>
               <View style={styles.mainButton}>
                 {draft.type === 'exchange' && side === 'quantities' ? (
                   <Button
@@ -75,7 +79,7 @@ export function CountFooter({side, fieldFocus, onSideChange}: CountFooterProps) 
                 )}
               </View>
             </View>
-            <FooterCaption draft={draft} summary={summary} blocker={blocker} />
+            {!isStacked && caption}
           </>
         )}
       </ActionBar>
@@ -87,6 +91,8 @@ export function CountFooter({side, fieldFocus, onSideChange}: CountFooterProps) 
 const styles = StyleSheet.create({
   bar: {paddingHorizontal: 20},
   barOnKeyboard: {paddingTop: KEYBOARD_PADDING, paddingHorizontal: SPACING.gap},
-  mainRow: {flexDirection: 'row', alignItems: 'center', gap: 8, marginTop: 10},
-  mainButton: {minWidth: '33%', maxWidth: '60%'},
+  main: {gap: 8, marginTop: 10},
+  sideBySide: {flexDirection: 'row', alignItems: 'center'},
+  amount: {flex: 1},
+  mainButton: {minWidth: '33%'},
 });

@@ -1,7 +1,7 @@
 import {isSameDay} from 'date-fns/isSameDay';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {Chip} from '@components/atoms/Chip';
 import {DateTimePrompt} from '@components/organisms/DateTimePrompt';
@@ -11,6 +11,9 @@ import {useFormatter} from '@i18n/FormatterContext';
 import {usePlatform} from '@platform/PlatformContext';
 
 import {useEditDraft} from '../CountContext';
+
+// The window width, at the default text size, that three chips with icons need.
+const MIN_WIDTH_FOR_ICONS = 375;
 
 interface FooterChipsProps {
   draft: Draft;
@@ -29,8 +32,13 @@ export function FooterChips({
   const {formatTime, formatShortDate, formatFullDateTime} = useFormatter();
   const editDraft = useEditDraft();
   const [isPickingDate, setIsPickingDate] = useState(false);
+  const {width, fontScale} = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
   const now = new Date(clock.getWallTimeMs());
   const notePreview = note.trim().replace(/\s+/g, ' ');
+  const notePlaceholder = t(
+    hasIcons && occurredAt === null ? 'count.note.add' : 'count.note.label',
+  );
 
   function getDateLabel(): string {
     if (occurredAt === null) {
@@ -43,15 +51,16 @@ export function FooterChips({
     <View style={styles.row}>
       <Chip
         variant="onPrimary"
-        icon="calendar-blank-outline"
+        icon={hasIcons ? 'calendar-blank-outline' : undefined}
         label={getDateLabel()}
         aria-label={`${t('count.date.title')}: ${occurredAt ? formatFullDateTime(occurredAt) : t('count.date.now')}`}
+        style={styles.date}
         onPress={() => setIsPickingDate(true)}
       />
       <Chip
         variant="onPrimary"
-        icon="text-short"
-        label={notePreview || t('count.note.add')}
+        icon={hasIcons ? 'text-short' : undefined}
+        label={notePreview || notePlaceholder}
         aria-label={notePreview ? `${t('count.note.label')}: ${notePreview}` : t('count.note.add')}
         style={styles.note}
         onPress={onEditNote}
@@ -59,7 +68,7 @@ export function FooterChips({
       {onOpenChange && (
         <Chip
           variant="onPrimary"
-          icon="cash-refund"
+          icon={hasIcons ? 'cash-refund' : undefined}
           label={t('count.change.open')}
           onPress={onOpenChange}
         />
@@ -82,5 +91,6 @@ export function FooterChips({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: 8},
-  note: {flex: 1},
+  date: {flexShrink: 1},
+  note: {flex: 1, minWidth: 68},
 });

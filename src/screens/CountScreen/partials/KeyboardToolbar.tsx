@@ -54,32 +54,36 @@ export function KeyboardToolbar({draft, summary, fieldFocus}: KeyboardToolbarPro
             color="onPrimary"
           />
         </View>
-        <IconButton
-          icon="chevron-up"
-          label={t('count.keyboard.previous')}
-          onPress={() => moveFocus(-1)}
-          {...arrowProps}
-        />
-        <IconButton
-          icon="chevron-down"
-          label={t('count.keyboard.next')}
-          onPress={() => moveFocus(1)}
-          {...arrowProps}
-        />
-        <Chip
-          variant="onPrimary"
-          label={t('common.done')}
-          style={styles.done}
-          onPress={finishEditing}
-          {...focusHandlers}
-        />
+        <View style={styles.buttons}>
+          <IconButton
+            icon="chevron-up"
+            label={t('count.keyboard.previous')}
+            onPress={() => moveFocus(-1)}
+            {...arrowProps}
+          />
+          <IconButton
+            icon="chevron-down"
+            label={t('count.keyboard.next')}
+            onPress={() => moveFocus(1)}
+            {...arrowProps}
+          />
+          <Chip
+            variant="onPrimary"
+            label={t('common.done')}
+            style={styles.done}
+            onPress={finishEditing}
+            {...focusHandlers}
+          />
+        </View>
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: 6},
-  amount: {flex: 1, marginLeft: 8},
+  // The buttons move below an amount that is too long to fit beside them.
+  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end'},
+  amount: {flexGrow: 1, marginLeft: 8},
+  buttons: {flexDirection: 'row', gap: 6},
   done: {height: SIZES.touchTarget, paddingHorizontal: 16, borderRadius: RADIUS.control},
 });

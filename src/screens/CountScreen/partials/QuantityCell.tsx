@@ -8,12 +8,15 @@ import {DenominationBadge} from '@components/atoms/DenominationBadge';
 import type {DraftSide} from '@domain/count/draft';
 import type {Denomination} from '@domain/ledger/denomination';
 import {useFormatter} from '@i18n/FormatterContext';
-import {createStylesHook, RADIUS} from '@theme';
+import {createStylesHook, MAX_FONT_SCALE, RADIUS} from '@theme';
 
 import type {FieldRegistry} from '../useFieldFocus';
 import {useQuantityCell} from '../useQuantityCell';
 import {QuantityField} from './QuantityField';
 import {StepperButton} from './StepperButton';
+
+// From this subtotal on, only a smaller font fits a cell of a 320-point screen on one line.
+const MIN_LONG_SUBTOTAL_MINOR = 10 ** 9;
 
 interface QuantityCellProps {
   denomination: Denomination;
@@ -29,6 +32,7 @@ function QuantityCellContent({denomination, side, fieldRegistry}: QuantityCellPr
   const [isFocused, setIsFocused] = useState(false);
   const cell = useQuantityCell(side, id);
   const {quantity, status, isInvalid} = cell;
+  const subtotalMinor = quantity * valueMinor;
 
   return (
     <View style={[styles.cell, isFocused && styles.focused, isInvalid && styles.invalid]}>
@@ -38,7 +42,7 @@ function QuantityCellContent({denomination, side, fieldRegistry}: QuantityCellPr
         tabIndex={-1}
         style={styles.header}
         onPress={() => fieldRegistry.focusField(id)}>
-        <DenominationBadge denomination={denomination} />
+        <DenominationBadge denomination={denomination} maxFontScale={MAX_FONT_SCALE.default} />
         {status && (
           <AppText
             role={isInvalid ? 'alert' : undefined}
@@ -53,9 +57,9 @@ function QuantityCellContent({denomination, side, fieldRegistry}: QuantityCellPr
         {!status && quantity > 0 && (
           <Amount
             isAlwaysVisible
-            amountMinor={quantity * valueMinor}
+            amountMinor={subtotalMinor}
             currencyCode={currencyCode}
-            size={14}
+            size={subtotalMinor < MIN_LONG_SUBTOTAL_MINOR ? 14 : 11}
             align="right"
             style={styles.subtotal}
           />

@@ -42,7 +42,7 @@ export function RunningAmount({draft, summary, isEditable}: RunningAmountProps) 
           amountMinor={amountMinor}
           currencyCode={draft.currencyCode}
           size={32}
-          maxWidthFraction={isLargeText ? 0.42 : 0.48}
+          maxWidthFraction={isLargeText ? 0.75 : 0.45}
           color="onPrimary"
           style={styles.amount}
         />
@@ -52,18 +52,13 @@ export function RunningAmount({draft, summary, isEditable}: RunningAmountProps) 
   );
 
   if (!isEditable) {
-    return (
-      <View accessible style={styles.container}>
-        {content}
-      </View>
-    );
+    return <View accessible>{content}</View>;
   }
   const amount = formatAmount(amountMinor, draft.currencyCode, {isAlwaysVisible: true});
   return (
     <>
       <Touchable
         aria-label={`${label}: ${amount}. ${t('count.amount.title')}`}
-        style={styles.container}
         onPress={() => setIsSheetOpen(true)}>
         {content}
       </Touchable>
@@ -73,7 +68,6 @@ export function RunningAmount({draft, summary, isEditable}: RunningAmountProps) 
 }
 
 const styles = StyleSheet.create({
-  container: {flex: 1},
   amountRow: {flexDirection: 'row', alignItems: 'center', gap: 6},
   amount: {flexShrink: 1},
 });
