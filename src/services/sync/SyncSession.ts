@@ -101,11 +101,16 @@ export class SyncSession {
       const records = entities.map(entity => this.cipher.encryptEntity(entity));
       for (const requestRecords of splitIntoRequests(records)) {
         const cursor = await this.readCursor();
-        await this.stagePages(await this.apiClient.pushRecords(cursor, requestRecords));
-        await this.mergeRecords();
+        // The previous response merges while this request is in flight.
+        const [page] = await Promise.all([
+          this.apiClient.pushRecords(cursor, requestRecords),
+          this.mergeRecords(),
+        ]);
+        await this.stagePages(page);
       }
       completedCount += ids.length;
     }
+    await this.mergeRecords();
   }
 
   /** Stages `firstPage` and every page that follows it. */
