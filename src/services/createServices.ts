@@ -1,33 +1,39 @@
 import {Database} from '@db/Database';
 import type {PlatformServices} from '@platform/PlatformServices';
 
-import {createBackupServices} from './backup/createBackupServices';
-import {createDraftServices} from './draft/createDraftServices';
-import {createHistoryServices} from './history/createHistoryServices';
-import {createInsightsServices} from './insights/createInsightsServices';
-import {createLockServices} from './lock/createLockServices';
-import {createSyncServices} from './sync/createSyncServices';
+import {BackupExportService} from './backup/BackupExportService';
+import {BackupImportService} from './backup/BackupImportService';
+import {DraftService} from './draft/DraftService';
+import {ExportService} from './export/ExportService';
+import {HistoryService} from './history/HistoryService';
+import {InsightsService} from './insights/InsightsService';
 import {ContainerService} from './ledger/ContainerService';
 import {DenominationService} from './ledger/DenominationService';
 import {LedgerService} from './ledger/LedgerService';
+import {LockService} from './lock/LockService';
 import {SettingsService} from './settings/SettingsService';
 import {StorageService} from './storage/StorageService';
+import {createSyncServices} from './sync/createSyncServices';
 
 export function createServices(platform: PlatformServices, database = new Database()) {
+  const {clock, secretStore} = platform;
   const storageService = new StorageService(database, platform);
   const syncServices = createSyncServices(database, platform);
+  const {syncService} = syncServices;
   return {
-    containerService: new ContainerService(database, platform.clock),
-    denominationService: new DenominationService(database, platform.clock),
-    ledgerService: new LedgerService(database, platform.clock),
+    backupExportService: new BackupExportService(database, platform),
+    backupImportService: new BackupImportService(database, platform, storageService, syncService),
+    containerService: new ContainerService(database, clock),
+    denominationService: new DenominationService(database, clock),
+    draftService: new DraftService(database),
+    exportService: new ExportService(database, platform),
+    historyService: new HistoryService(database),
+    insightsService: new InsightsService(database, clock),
+    ledgerService: new LedgerService(database, clock),
+    lockService: new LockService(database, secretStore, clock),
     settingsService: new SettingsService(database),
     storageService,
     ...syncServices,
-    ...createBackupServices(database, platform, {storageService, ...syncServices}),
-    ...createDraftServices(database, platform),
-    ...createHistoryServices(database, platform),
-    ...createInsightsServices(database, platform),
-    ...createLockServices(database, platform, storageService),
   };
 }
 

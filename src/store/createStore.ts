@@ -10,10 +10,9 @@ import type {Services} from '@services/createServices';
 import {baseApi} from './baseApi';
 import {draftSlice} from './slices/draftSlice';
 import {lockSlice} from './slices/lockSlice';
-import {backupSlice} from './slices/backupSlice';
 import {syncSlice} from './slices/syncSlice';
 
-const combinedReducer = combineSlices(baseApi, backupSlice, draftSlice, lockSlice, syncSlice);
+const combinedReducer = combineSlices(baseApi, draftSlice, lockSlice, syncSlice);
 
 /** A reset of the API state also resets every slice, but it neither locks nor unlocks the app. */
 function reduceRootState(state: RootState | undefined, action: UnknownAction): RootState {

@@ -1,3 +1,0 @@
-import {createSlice} from '@reduxjs/toolkit';
-
-export const backupSlice = createSlice({name: 'backup', initialState: {}, reducers: {}});
