@@ -29,7 +29,7 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'UTC',
     contextOptions: {reducedMotion: 'reduce'},
-    launchOptions: {executablePath: findChromiumPath()},
+    launchOptions: {executablePath: findChromiumPath(), args: ['--disable-gpu']},
     screenshot: 'only-on-failure',
   },
   projects: [

@@ -17,11 +17,16 @@
       #root {
         display: flex;
       }
-      /* A phone's text field has no focus ring and no intrinsic width. */
+      /* A phone's text field has no focus ring. */
       input,
       textarea {
-        min-width: 0;
         outline: none;
+      }
+      /* Yoga's sizing of text, which differs from the CSS defaults. */
+      :where([dir='auto']) {
+        flex-shrink: 0;
+        min-width: 0;
+        max-width: 100%;
       }
       * {
         scrollbar-width: none;
