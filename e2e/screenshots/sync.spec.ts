@@ -28,6 +28,7 @@ const FAILURE_HANDLERS = {
   syncUnexpectedResponse: route => route.fulfill({body: 'Sign in to Wi-Fi'}),
   syncRateLimited: route => route.fulfill({status: 429}),
   syncQuotaExceeded: route => route.fulfill({status: 413, json: {code: 'accountQuotaExceeded'}}),
+  syncRejected: route => route.fulfill({status: 413, json: {code: 'recordTooLarge'}}),
   syncRecordUnreadable: route => route.fulfill({json: buildUndecryptablePage(1, false)}),
   syncAccountMissing: route => route.fulfill({status: 401}),
 };

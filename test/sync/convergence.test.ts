@@ -5,6 +5,7 @@ import {hasPendingRecords} from '@db/queries/pendingRecordQueries';
 import {getContainerIds} from '@domain/ledger/transaction';
 import {ServerUnreachableError} from '@domain/sync/errors';
 
+import {USD_10_BILL, USD_20_BILL, USD_25_CENT_COIN} from '../builders';
 import {disposeTestPlatforms} from '../createTestPlatform';
 import {createServicesFixture} from '../ledgerFixture';
 import {applyOperation, operationArbitrary} from '../randomOperations';
@@ -14,6 +15,8 @@ import {createDevice, createSyncedPair, joinSync, syncDevices} from './syncFixtu
 const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 12);
 const RUN_TIMEOUT_MS = 10_000;
 const DAY_MS = 86_400_000;
+// Enough for most removals to be accepted, and little enough for shortfalls to occur.
+const OPENING_COUNTS = {[USD_20_BILL.id]: 6, [USD_10_BILL.id]: 6, [USD_25_CENT_COIN.id]: 6};
 
 class SimulatedCrashError extends Error {}
 
@@ -97,7 +100,9 @@ class Simulation {
 }
 
 async function runSimulation(steps, pageSize) {
-  const {server, deviceA, deviceB} = await createSyncedPair();
+  const {server, deviceA, deviceB} = await createSyncedPair({counts: OPENING_COUNTS});
+  await deviceA.createContainer({name: 'Envelope', counts: OPENING_COUNTS});
+  await syncDevices(deviceA, deviceB);
   const deviceC = await createDevice(server);
   await joinSync(deviceC, deviceA);
   server.pageSize = pageSize;

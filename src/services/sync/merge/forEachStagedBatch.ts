@@ -7,7 +7,7 @@ import type {SqlExecutor} from '@platform/DatabaseDriver';
 
 const BATCH_SIZE = 500;
 
-export interface StagedBatch {
+interface StagedBatch {
   containers: Container[];
   denominations: Denomination[];
   transactions: TransactionWithLines[];
