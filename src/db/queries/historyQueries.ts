@@ -4,7 +4,7 @@ import type {Transaction} from '@domain/ledger/transaction';
 import type {SqlExecutor} from '@platform/DatabaseDriver';
 
 import {createPlaceholders} from '../insertRows';
-import {createFlowExpression, FLOW_EXPRESSION} from './flowExpression';
+import {CONTAINER_FLOW_EXPRESSION, FLOW_EXPRESSION} from './flowExpression';
 import {createHistoryCondition} from './historyConditions';
 import {toTransaction, TRANSACTION_COLUMNS, type TransactionRow} from './transactionQueries';
 
@@ -16,7 +16,7 @@ export interface TransactionWithFlow extends Transaction {
 function getScope({containerId}: HistoryFilter) {
   return containerId === null
     ? {table: 'transactions', flowSql: FLOW_EXPRESSION}
-    : {table: 'container_transactions', flowSql: createFlowExpression('(container_id)')};
+    : {table: 'container_transactions', flowSql: CONTAINER_FLOW_EXPRESSION};
 }
 
 /** The `limit` transactions beyond `cursor`, nearest first. A null cursor starts at the newest. */
@@ -38,7 +38,10 @@ export async function selectHistoryTransactions(
   return rows.map(row => ({...toTransaction(row), flowMinor: row.flowMinor}));
 }
 
-/** One row per currency that has a matching transaction, the most frequent currency first. */
+/**
+ * One row per currency that has a matching transaction, the most frequent currency first. The inner
+ * ORDER BY, which `LIMIT -1` preserves, selects the index that the history page has already cached.
+ */
 export async function selectFlowTotals(
   executor: SqlExecutor,
   filter: HistoryFilter,
@@ -48,7 +51,10 @@ export async function selectFlowTotals(
   return executor.execute(
     `SELECT currency_code AS currencyCode, COUNT(*) AS transactionCount,
        SUM(MAX(flow_minor, 0)) AS inflowMinor, SUM(MIN(flow_minor, 0)) AS outflowMinor
-     FROM (SELECT currency_code, ${flowSql} AS flow_minor FROM ${table} WHERE ${condition.sql})
+     FROM (
+       SELECT currency_code, ${flowSql} AS flow_minor FROM ${table}
+       WHERE ${condition.sql} ORDER BY occurred_at LIMIT -1
+     )
      GROUP BY currency_code ORDER BY transactionCount DESC, currency_code`,
     condition.parameters,
   );

@@ -1,7 +1,7 @@
 import type {CurrencyTotal} from '@domain/ledger/container';
 import {createHolding, type Holding, type SignedHolding} from '@domain/ledger/holding';
 import type {Transaction} from '@domain/ledger/transaction';
-import type {SqlExecutor} from '@platform/DatabaseDriver';
+import type {SqlExecutor, SqlValue} from '@platform/DatabaseDriver';
 
 import {createPlaceholders, insertRows} from '../insertRows';
 import {DENOMINATION_COLUMNS, type DenominationRow, toDenomination} from './denominationQueries';
@@ -86,9 +86,41 @@ export async function selectLatestRecount(
 }
 
 /**
- * Recomputes a live container's holdings in one currency: what its latest non-undone recount
- * counted, plus the non-undone transactions created after that recount.
+ * Inserts the holdings of the live containers, summed over the transactions that match
+ * `conditionSql`. A non-undone recount contributes what it counted, and overrides the transactions
+ * created before it. `sides` stands in for the `container_transactions` view, through which SQLite
+ * would read every page of a large ledger once per container.
  */
+async function insertComputedHoldings(
+  executor: SqlExecutor,
+  conditionSql: string,
+  parameters: SqlValue[] = [],
+): Promise<void> {
+  await executor.execute(
+    `WITH sides (sign) AS (VALUES (-1), (1))
+     INSERT INTO holdings (container_id, denomination_id, signed_count)
+     SELECT containers.id, denomination_id,
+       SUM(sign * IIF(direction = 'sourceToTarget', quantity, -quantity))
+     FROM transactions AS entry
+     CROSS JOIN sides
+     CROSS JOIN containers
+       ON containers.id = IIF(sign = 1, target_container_id, source_container_id)
+     CROSS JOIN transaction_lines ON transaction_id = entry.id
+     WHERE ${conditionSql} AND deleted_at IS NULL AND undone = 0
+       AND (type != 'recount' OR direction = 'sourceToTarget')
+       AND NOT EXISTS (
+         SELECT 1 FROM transactions AS recount
+         WHERE recount.type = 'recount' AND recount.undone = 0
+           AND recount.target_container_id = containers.id
+           AND recount.currency_code = entry.currency_code
+           AND (recount.created_at, recount.id) > (entry.created_at, entry.id)
+       )
+     GROUP BY containers.id, denomination_id`,
+    parameters,
+  );
+}
+
+/** Recomputes a live container's holdings in one currency, reading from its latest recount on. */
 export async function rebuildHoldings(
   executor: SqlExecutor,
   containerId: string,
@@ -101,29 +133,17 @@ export async function rebuildHoldings(
        AND denomination_id IN (SELECT id FROM denominations WHERE currency_code = ?)`,
     [containerId, currencyCode],
   );
-  await executor.execute(
-    `INSERT INTO holdings (container_id, denomination_id, signed_count)
-     SELECT container_id, denomination_id,
-       SUM(sign * IIF(direction = 'sourceToTarget', quantity, -quantity))
-     FROM container_transactions AS entry
-     CROSS JOIN transaction_lines ON transaction_id = entry.id
-     WHERE container_id = ? AND currency_code = ? AND undone = 0
-       AND (created_at, entry.id) >= (?, ?)
-       AND (type != 'recount' OR direction = 'sourceToTarget')
-     GROUP BY denomination_id`,
-    [containerId, currencyCode, recount?.createdAt ?? '', recount?.id ?? ''],
+  // The unary plus keeps SQLite from choosing the index on currency_code.
+  await insertComputedHoldings(
+    executor,
+    `(source_container_id = ? OR target_container_id = ?) AND entry.created_at >= ?
+       AND containers.id = ? AND +entry.currency_code = ?`,
+    [containerId, containerId, recount?.createdAt ?? '', containerId, currencyCode],
   );
 }
 
 /** Recomputes the holdings of every live container. It reads every transaction. */
 export async function rebuildAllHoldings(executor: SqlExecutor): Promise<void> {
   await executor.execute('DELETE FROM holdings');
-  const rows = await executor.execute<{containerId: string; currencyCode: string}>(
-    `SELECT DISTINCT container_id AS containerId, currency_code AS currencyCode
-     FROM container_transactions
-     WHERE container_id IN (SELECT id FROM containers WHERE deleted_at IS NULL)`,
-  );
-  for (const {containerId, currencyCode} of rows) {
-    await rebuildHoldings(executor, containerId, currencyCode);
-  }
+  await insertComputedHoldings(executor, 'TRUE');
 }
