@@ -5,6 +5,7 @@ import type {Denomination} from '../ledger/denomination';
 import type {Transaction, TransactionWithLines} from '../ledger/transaction';
 import type {Timestamp} from '../timestamps';
 
+export const BACKUP_FORMAT = 'cashfold-backup';
 export const BACKUP_FORMAT_VERSION = 1;
 export const MAX_BACKUP_SIZE_BYTES = 200_000_000;
 export const MIN_PASSPHRASE_LENGTH = 8;

@@ -1,10 +1,9 @@
 import {z} from 'zod';
 
-import {BACKUP_FORMAT_VERSION} from './backup';
+import {BACKUP_FORMAT, BACKUP_FORMAT_VERSION} from './backup';
 import {CorruptBackupError, NewerBackupError, UnrecognizedBackupError} from './errors';
 import {tryParseJson} from './tryParseJson';
 
-export const BACKUP_FORMAT = 'cashfold-backup';
 export const SCRYPT_PARAMETERS = {cost: 65536, blockSize: 8, parallelization: 2} as const;
 
 const BASE64_OF_12_BYTES = /^[A-Za-z0-9+/]{16}$/;

@@ -1,11 +1,6 @@
 import {getErrorMessage} from '@domain/AppError';
-import {BACKUP_FORMAT_VERSION, type EncryptedPayload} from '@domain/backup/backup';
-import {
-  BACKUP_FORMAT,
-  type BackupEnvelope,
-  parseEnvelope,
-  SCRYPT_PARAMETERS,
-} from '@domain/backup/envelope';
+import {BACKUP_FORMAT, BACKUP_FORMAT_VERSION, type EncryptedPayload} from '@domain/backup/backup';
+import {type BackupEnvelope, parseEnvelope, SCRYPT_PARAMETERS} from '@domain/backup/envelope';
 import {CorruptBackupError, WrongPassphraseError} from '@domain/backup/errors';
 import type {AesGcmParameters, Cryptography} from '@platform/Cryptography';
 
