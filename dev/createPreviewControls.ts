@@ -1,10 +1,13 @@
 import {Database} from '@db/Database';
 import {createServices} from '@services/createServices';
+import {DATABASE_FILE_NAME} from '@services/storage/StorageService';
 
 import {DEMO_LEDGER} from './demoLedger';
 import type {PreviewPlatform} from './platform/createPreviewPlatform';
 import type {SimulatedAuthenticator} from './platform/SimulatedAuthenticator';
 import {type LedgerSeed, seedLedger} from './seedLedger';
+
+const LOADED_FILE_KEY_HEX = '00'.repeat(32);
 
 declare global {
   interface Window {
@@ -33,6 +36,14 @@ export function createPreviewControls(platform: PreviewPlatform) {
     const {database, services} = await openServices();
     await seedLedger(services, seed);
     await database.close();
+  }
+
+  /** Replaces all records with the unencrypted SQLite file at `url`. Takes effect after a reload. */
+  async function loadDatabaseFile(url: string) {
+    const bytes = new Uint8Array(await (await fetch(url)).arrayBuffer());
+    await resetDevice();
+    await platform.secretStore.setSecret('databaseKey', LOADED_FILE_KEY_HEX);
+    await platform.databaseDriver.writeDatabase(DATABASE_FILE_NAME, LOADED_FILE_KEY_HEX, bytes);
   }
 
   /** Takes effect after a reload. */
@@ -89,6 +100,7 @@ export function createPreviewControls(platform: PreviewPlatform) {
   return {
     resetDevice,
     loadLedger,
+    loadDatabaseFile,
     loseDatabaseKey,
     setSchemaVersion,
     failRendering,

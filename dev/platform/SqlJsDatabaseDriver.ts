@@ -26,6 +26,10 @@ export class SqlJsDatabaseDriver implements DatabaseDriver {
     };
   }
 
+  writeDatabase(fileName: string, keyHex: string, bytes: Uint8Array) {
+    return this.callWorker('writeDatabase', fileName, keyHex, bytes);
+  }
+
   deleteDatabase(fileName: string) {
     return this.callWorker('deleteDatabase', fileName);
   }

@@ -1,3 +1,4 @@
+const {once} = require('node:events');
 const fs = require('node:fs');
 const Metro = require('metro');
 
@@ -18,7 +19,12 @@ async function serveBuild() {
       bundleOut: `${OUTPUT_DIRECTORY}/dev/index.bundle`,
     },
   );
-  createPreviewServer().use(serveDirectory(OUTPUT_DIRECTORY)).listen(process.env.PORT, '127.0.0.1');
+  const server = createPreviewServer()
+    .use(serveDirectory(OUTPUT_DIRECTORY))
+    .listen(process.env.PORT, '127.0.0.1');
+  await once(server, 'listening');
+  // `send` exists when a parent process forked this one.
+  process.send?.(`http://127.0.0.1:${server.address().port}`);
 }
 
 serveBuild();
