@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -21,10 +20,14 @@ const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Settings: 'cog-outline',
 };
 
-export function BottomBar({activeRouteName}: {activeRouteName: string | undefined}) {
+interface BottomBarProps {
+  activeRouteName: string | undefined;
+  onSelectTab(routeName: keyof TabParamList): void;
+}
+
+export function BottomBar({activeRouteName, onSelectTab}: BottomBarProps) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
   const countShortcut = useCountShortcut();
 
   function renderTab(routeName: keyof TabParamList) {
@@ -38,7 +41,7 @@ export function BottomBar({activeRouteName}: {activeRouteName: string | undefine
         accessibilityShowsLargeContentViewer
         accessibilityLargeContentTitle={t(`common.tabs.${routeName}`)}
         style={styles.tab}
-        onPress={() => navigation.navigate('Tabs', {screen: routeName})}>
+        onPress={() => onSelectTab(routeName)}>
         <Icon name={TAB_ICONS[routeName]} color={color} />
         <AppText
           color={color}

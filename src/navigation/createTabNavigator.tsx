@@ -16,7 +16,7 @@ import type {TabParamList} from './types';
 
 /** A tab mounts on its first visit and then stays mounted. Android Back returns to the first. */
 function TabNavigator({children}: {children: ReactNode}) {
-  const {state, descriptors, NavigationContent} = useNavigationBuilder(TabRouter, {
+  const {state, descriptors, navigation, NavigationContent} = useNavigationBuilder(TabRouter, {
     children,
     backBehavior: 'firstRoute',
   });
@@ -32,7 +32,10 @@ function TabNavigator({children}: {children: ReactNode}) {
           {visitedIndexes.includes(index) && descriptors[route.key]?.render()}
         </View>
       ))}
-      <BottomBar activeRouteName={state.routeNames[state.index]} />
+      <BottomBar
+        activeRouteName={state.routeNames[state.index]}
+        onSelectTab={navigation.navigate}
+      />
     </NavigationContent>
   );
 }

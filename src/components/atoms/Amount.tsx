@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, Text, useWindowDimensions} from 'react-native';
 
 import {type AmountFormatOptions, formatAmountParts} from '@domain/money/formatMoney';
@@ -37,8 +36,7 @@ export function Amount({
   style,
   ...textProps
 }: AmountProps) {
-  const {t} = useTranslation();
-  const {locale, areAmountsHidden} = useFormatter();
+  const {locale, areAmountsHidden, describeAmount} = useFormatter();
   const {width, fontScale} = useWindowDimensions();
 
   const isMasked = areAmountsHidden && !isAlwaysVisible;
@@ -55,7 +53,7 @@ export function Amount({
 
   return (
     <AppText
-      aria-label={isMasked ? t('common.amountHidden') : undefined}
+      aria-label={isMasked ? describeAmount(amountMinor, currencyCode) : undefined}
       role={isMasked ? 'img' : undefined}
       weight={size > BODY_SIZE ? 'bold' : 'semibold'}
       maxFontSizeMultiplier={maxFontScale}

@@ -2,6 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
+import {memo} from 'react';
 
 import {type ColorName, type TintName, TINTS, useColors} from '@theme';
 
@@ -15,8 +16,7 @@ interface IconProps {
   tint?: TintName;
 }
 
-/** Decorative: the control around it carries the accessibility label. */
-export function Icon({name, size = 24, color = 'text', tint}: IconProps) {
+function IconContent({name, size = 24, color = 'text', tint}: IconProps) {
   const colors = useColors();
   return (
     <MaterialDesignIcons
@@ -27,3 +27,6 @@ export function Icon({name, size = 24, color = 'text', tint}: IconProps) {
     />
   );
 }
+
+/** Decorative: the control around it carries the accessibility label. */
+export const Icon = memo(IconContent);

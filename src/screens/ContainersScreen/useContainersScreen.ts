@@ -1,3 +1,4 @@
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {reorderItems} from 'react-native-reorderable-list';
 
@@ -15,14 +16,18 @@ export function useContainersScreen() {
   const updateSettings = useUpdateSettings();
   const containersQuery = useListContainersQuery();
   const [reorderContainers] = useReorderContainersMutation();
+  const containers = containersQuery.data;
 
-  async function moveContainer(fromIndex: number, toIndex: number) {
-    const containerIds = containersQuery.data?.map(({id}) => id) ?? [];
-    const {error} = await reorderContainers(reorderItems(containerIds, fromIndex, toIndex));
-    if (error) {
-      showErrorToast(translateError(error, t));
-    }
-  }
+  const moveContainer = useCallback(
+    async (fromIndex: number, toIndex: number) => {
+      const containerIds = containers?.map(({id}) => id) ?? [];
+      const {error} = await reorderContainers(reorderItems(containerIds, fromIndex, toIndex));
+      if (error) {
+        showErrorToast(translateError(error, t));
+      }
+    },
+    [containers, reorderContainers, t],
+  );
 
   return {
     containersQuery,

@@ -4,12 +4,13 @@ import {useState} from 'react';
 import type {HistoryFilter} from '@domain/history/history';
 import {useListHistoryInfiniteQuery} from '@store/endpoints/historyEndpoints';
 
-/** `listId` changes whenever the list has to restart at its newest page. */
+/** `listId` changes once a list that had to restart at its newest page has loaded that page. */
 export function useHistoryPages(filter: HistoryFilter, isActive: boolean) {
   const [request, setRequest] = useState(() => ({filter, listId: nanoid()}));
-  const [hasLoaded, setHasLoaded] = useState(false);
+  const [loadedListId, setLoadedListId] = useState<string | null>(null);
   const pagesQuery = useListHistoryInfiniteQuery(request, {skip: !isActive});
   const {currentData} = pagesQuery;
+  const hasLoaded = loadedListId === request.listId;
 
   // An invalidation evicts the pages of an inactive list instead of refetching them.
   const wasEvicted = isActive && hasLoaded && currentData === undefined;
@@ -19,9 +20,8 @@ export function useHistoryPages(filter: HistoryFilter, isActive: boolean) {
 
   if (request.filter !== filter || wasEvicted || hasLostCursor) {
     setRequest({filter, listId: nanoid()});
-    setHasLoaded(false);
   } else if (!hasLoaded && currentData !== undefined) {
-    setHasLoaded(true);
+    setLoadedListId(request.listId);
   }
-  return {listId: request.listId, pagesQuery};
+  return {listId: loadedListId, pagesQuery};
 }

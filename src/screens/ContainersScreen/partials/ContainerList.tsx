@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
@@ -20,7 +21,7 @@ interface ContainerListProps {
   onMove(fromIndex: number, toIndex: number): void;
 }
 
-export function ContainerList({containers, onMove}: ContainerListProps) {
+function ContainerListContent({containers, onMove}: ContainerListProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -71,6 +72,8 @@ export function ContainerList({containers, onMove}: ContainerListProps) {
     </View>
   );
 }
+
+export const ContainerList = memo(ContainerListContent);
 
 const useStyles = createStylesHook(colors => ({
   container: {flex: 1},

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type AccessibilityActionEvent, AccessibilityInfo, Pressable, View} from 'react-native';
 import {useReorderableDrag} from 'react-native-reorderable-list';
@@ -26,7 +27,7 @@ interface ContainerRowProps {
   onMove(fromIndex: number, toIndex: number): void;
 }
 
-export function ContainerRow({container, index, rowCount, onMove}: ContainerRowProps) {
+function ContainerRowContent({container, index, rowCount, onMove}: ContainerRowProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -106,6 +107,8 @@ export function ContainerRow({container, index, rowCount, onMove}: ContainerRowP
     </View>
   );
 }
+
+export const ContainerRow = memo(ContainerRowContent);
 
 const useStyles = createStylesHook(colors => ({
   background: {backgroundColor: colors.surface},
