@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {FaceValue} from '@domain/ledger/denomination';
@@ -26,7 +27,7 @@ interface DenominationBadgeProps {
   maxFontScale?: number;
 }
 
-export function DenominationBadge({
+function DenominationBadgeContent({
   denomination,
   maxFontScale = MAX_FONT_SCALE.compact,
 }: DenominationBadgeProps) {
@@ -51,6 +52,8 @@ export function DenominationBadge({
     </View>
   );
 }
+
+export const DenominationBadge = memo(DenominationBadgeContent);
 
 const styles = StyleSheet.create({
   badge: {maxWidth: '100%', justifyContent: 'center', borderWidth: 1.5},

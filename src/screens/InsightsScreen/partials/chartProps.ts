@@ -10,7 +10,7 @@ export interface ChartProps {
 /** The distance from the top of a line or bar chart to its largest value. */
 export const PLOT_TOP_PADDING = 8;
 
-/** Removes the axes, labels and scrolling of a gifted-charts line or bar chart. */
+/** Removes the axes, labels and scrolling of a gifted-charts line chart. */
 export const BARE_PLOT_PROPS = {
   hideAxesAndRules: true,
   disableScroll: true,
