@@ -17,7 +17,9 @@ export async function insertRows(
 ): Promise<void> {
   const rowPlaceholders = `(${createPlaceholders(rows[0] ?? [])})`;
   for (const batch of splitIntoBatches(rows, ROWS_PER_STATEMENT)) {
-    await executor.execute(createSql(batch.map(() => rowPlaceholders).join(', ')), batch.flat());
+    // `flat` is many times slower than `concat`, enough to show in the profile of an import.
+    const parameters = ([] as SqlValue[]).concat(...batch);
+    await executor.execute(createSql(batch.map(() => rowPlaceholders).join(', ')), parameters);
   }
 }
 

@@ -39,6 +39,14 @@ it('seeks to the cursor of a history page', async () => {
   );
 });
 
+it('merges the two indexes of a container without sorting its whole history', async () => {
+  const plan = await explainLastStatement(executor =>
+    selectHistoryTransactions(executor, {...EMPTY_FILTER, containerId: 'id'}, null, 50),
+  );
+
+  expect(plan).not.toContain('USE TEMP B-TREE FOR ORDER BY');
+});
+
 it('totals a search from the index that holds the search text', async () => {
   const filter = {...EMPTY_FILTER, search: {text: 'rent', locale: 'en-US'}};
 
