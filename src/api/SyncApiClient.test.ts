@@ -57,3 +57,20 @@ it('times out after exactly 15 seconds', async () => {
 
   expect(onRejected).toHaveBeenCalledWith(expect.any(RequestTimeoutError));
 });
+
+it('does not time out while a slow response makes progress', async () => {
+  function httpAdapter({onDownloadProgress}) {
+    setTimeout(onDownloadProgress, 10_000);
+    return new Promise(resolve => setTimeout(resolve, 20_000, {status: 204}));
+  }
+  const client = new SyncApiClient(createTestPlatform({httpAdapter}), {
+    serverUrl: 'https://sync.example.com',
+  });
+
+  const [result] = await Promise.allSettled([
+    client.revokeToken(),
+    jest.advanceTimersByTimeAsync(20_000),
+  ]);
+
+  expect(result.status).toBe('fulfilled');
+});

@@ -65,14 +65,27 @@ export class SyncApiClient {
     return response.data;
   }
 
-  /** Android reports axios's own timeout as a network error, so a timer aborts the request. */
+  /**
+   * Android reports axios's own timeout as a network error, so a timer aborts the request. Progress
+   * restarts the timer, because a full page can take longer than that on a slow connection.
+   */
   private async sendWithTimeout(config: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
     const abortController = new AbortController();
     const abortRequest = () => abortController.abort();
-    const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+    let timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+    function restartTimer() {
+      clearTimeout(timer);
+      timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+    }
+
     this.signal?.addEventListener('abort', abortRequest);
     try {
-      return await axios.request({...config, signal: abortController.signal});
+      return await axios.request({
+        ...config,
+        signal: abortController.signal,
+        onDownloadProgress: restartTimer,
+        onUploadProgress: restartTimer,
+      });
     } catch (error) {
       assertNotCancelled(this.signal);
       await this.assertConnected();

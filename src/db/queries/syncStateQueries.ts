@@ -56,3 +56,7 @@ export async function deleteDeletionNotices(
     containerIds,
   );
 }
+
+export async function deleteAllDeletionNotices(executor: SqlExecutor): Promise<void> {
+  await executor.execute('DELETE FROM deletion_notices');
+}

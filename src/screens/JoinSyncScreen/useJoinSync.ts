@@ -15,7 +15,13 @@ export function useJoinSync() {
   const [preview, setPreview] = useState<JoinPreview | null>(null);
 
   async function joinWithStrategy(strategy: JoinStrategy) {
-    await dispatch(completeJoin(strategy));
+    try {
+      await dispatch(completeJoin(strategy));
+    } catch (error) {
+      // A retry has to register and pull again, so it starts from the form.
+      setPreview(null);
+      throw error;
+    }
     form.leaveScreen(StackActions.popTo('Tabs', {screen: 'Containers'}));
     showSuccessToast(t('sync.join.done'));
   }

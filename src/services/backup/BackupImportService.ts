@@ -2,6 +2,7 @@ import type {Database} from '@db/Database';
 import {deleteAllRecords, selectRecordCounts} from '@db/queries/backupQueries';
 import {selectLiveContainers} from '@db/queries/containerQueries';
 import {selectAllDenominations} from '@db/queries/denominationQueries';
+import {upsertSyncState} from '@db/queries/syncStateQueries';
 import {getErrorMessage} from '@domain/AppError';
 import {
   type BackupContents,
@@ -114,6 +115,8 @@ export class BackupImportService {
       );
       await deleteContainers(executor, await selectLiveContainers(executor), nowMs);
       await insertBackupContents(executor, {...contents, denominations}, this.platform, onProgress);
+      // Deletions that stayed on a paused device would later remove entries added in the meantime.
+      await upsertSyncState(executor, {isEnabled: true});
     });
   }
 }

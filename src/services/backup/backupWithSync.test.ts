@@ -1,5 +1,6 @@
 import {millisecondsInDay} from 'date-fns/constants';
 
+import {selectSyncState} from '@db/queries/syncStateQueries';
 import {SyncBeforeImportError} from '@domain/backup/errors';
 import {describeLedger, exportFile, getTotalsByName, importFile} from '@test/backupFixture';
 import {
@@ -35,7 +36,35 @@ beforeEach(async () => {
   ({server, deviceA, deviceB, container} = await createSyncedPair({counts: ONE_20_BILL}));
 });
 
+it('makes the backup reminder due after another device deleted the synced copy', async () => {
+  await deviceA.syncService.deleteAccount();
+  await deviceB.syncService.syncNow().catch(() => undefined);
+
+  deviceB.platform.clock.advanceTime(31 * millisecondsInDay);
+
+  expect(await deviceB.backupExportService.isReminderDue()).toBe(true);
+});
+
 describe('import on a device with sync credentials', () => {
+  it('turns a paused sync on, so that the replacement is pushed at once', async () => {
+    const fileBytes = await exportFile(deviceA);
+    await deviceA.syncService.disableSync();
+
+    await importFile(deviceA, fileBytes);
+
+    expect(await deviceA.database.read(selectSyncState)).toMatchObject({isEnabled: true});
+  });
+
+  it('removes the notice about a container that another device deleted', async () => {
+    const fileBytes = await exportFile(deviceB);
+    await deviceA.containerService.deleteContainer(container.id);
+    await syncDevices(deviceA, deviceB);
+
+    await importFile(deviceB, fileBytes);
+
+    expect((await deviceB.syncOverviewService.getOverview()).deletionNotices).toEqual([]);
+  });
+
   it('restores containers whose deletion was synced, on both devices', async () => {
     const fileBytes = await exportFile(deviceA);
     await deviceA.containerService.deleteContainer(container.id);

@@ -2,6 +2,7 @@ import {upsertContainers} from '@db/queries/containerQueries';
 import {upsertDenominations} from '@db/queries/denominationQueries';
 import {rebuildAllHoldings, selectContainerTotals} from '@db/queries/holdingQueries';
 import {upsertSettings} from '@db/queries/settingsQueries';
+import {deleteAllDeletionNotices} from '@db/queries/syncStateQueries';
 import {upsertTransactions} from '@db/queries/transactionQueries';
 import type {BackupContents} from '@domain/backup/backup';
 import {InvalidBackupContentsError} from '@domain/backup/errors';
@@ -46,5 +47,6 @@ export async function insertBackupContents(
   await assertSafeTotals(executor);
   // The imported file is the latest export of these records, and `lastCount` has a replaced id.
   await upsertSettings(executor, {lastExportAt: contents.exportedAt, lastCount: null});
+  await deleteAllDeletionNotices(executor);
   onProgress?.(1);
 }

@@ -28,6 +28,12 @@ async function readPendingBatches(executor: SqlExecutor) {
   return batches;
 }
 
+/** Every record becomes pending, so that the backup reminder no longer counts it as synced. */
+async function markAccountMissing(executor: SqlExecutor): Promise<void> {
+  await prepareFullResync(executor);
+  await upsertSyncState(executor, {isAccountMissing: true});
+}
+
 /** One exchange with the server. Once `signal` is aborted, it sends and writes nothing more. */
 export class SyncSession {
   private readonly apiClient: SyncApiClient;
@@ -54,7 +60,7 @@ export class SyncSession {
       await this.exchangeRecordsWithReset();
     } catch (error) {
       if (error instanceof InvalidTokenError) {
-        await this.runWrite(executor => upsertSyncState(executor, {isAccountMissing: true}));
+        await this.runWrite(markAccountMissing);
       }
       throw error;
     }

@@ -117,3 +117,15 @@ it('keeps neither credentials nor pulled records after a cancelled join', async 
   expect(await device.syncService.hasCredentials()).toBe(false);
   expect((await dumpTables(device.database)).staged_records).toEqual([]);
 });
+
+it('keeps the synced records when the join is completed twice', async () => {
+  const {device, input} = await createJoinFixture();
+  await device.syncSetupService.prepareJoin(input);
+
+  await Promise.all([
+    device.syncSetupService.completeJoin('useSynced'),
+    device.syncSetupService.completeJoin('useSynced'),
+  ]);
+
+  expect(await listNames(device)).toEqual(['Safe']);
+});

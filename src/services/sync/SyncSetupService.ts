@@ -40,6 +40,7 @@ export class SyncSetupService {
   private abortController = new AbortController();
   /** The credentials of a setup that has registered but not completed. */
   private unsavedCredentials: SyncCredentials | null = null;
+  private runningJoin: Promise<void> | null = null;
 
   constructor(
     private readonly context: SyncContext,
@@ -69,8 +70,23 @@ export class SyncSetupService {
     }
   }
 
-  /** Merges what `prepareJoin` staged. An unreadable record rolls the whole merge back. */
-  async completeJoin(strategy: JoinStrategy): Promise<void> {
+  /** Merges what `prepareJoin` staged. A repeated call must not delete what the first merged. */
+  completeJoin(strategy: JoinStrategy): Promise<void> {
+    this.runningJoin ??= this.runJoin(strategy).finally(() => {
+      this.runningJoin = null;
+    });
+    return this.runningJoin;
+  }
+
+  /** Aborts an incomplete setup and discards what it staged. Does nothing after a completed one. */
+  cancelSetup(): void {
+    this.abortController.abort();
+    this.abortController = new AbortController();
+    this.discardRegistration();
+  }
+
+  /** An unreadable record rolls the whole merge back. */
+  private async runJoin(strategy: JoinStrategy): Promise<void> {
     const {database, syncEvents} = this.context;
     const {signal} = this.abortController;
     const credentials = this.unsavedCredentials;
@@ -102,13 +118,6 @@ export class SyncSetupService {
     }
     syncEvents.emitEvent({type: 'ledgerChanged'});
     await this.completeSetup(credentials, {isCodeSaved: true});
-  }
-
-  /** Aborts an incomplete setup and discards what it staged. Does nothing after a completed one. */
-  cancelSetup(): void {
-    this.abortController.abort();
-    this.abortController = new AbortController();
-    this.discardRegistration();
   }
 
   private discardRegistration(): void {
