@@ -1,4 +1,4 @@
-import {type ReactNode, useMemo} from 'react';
+import {type ReactNode, useEffect, useMemo} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {StatusBar, useColorScheme, View} from 'react-native';
 
@@ -21,6 +21,9 @@ export function DisplayProvider({children}: {children: ReactNode}) {
   const {appearance, language: languageSetting, areAmountsHidden} = useSettings();
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
+  useEffect(() => {
+    platform.systemAppearance.setAppearance(appearance);
+  }, [appearance, platform]);
 
   const languageTags = platform.deviceLocale.getLanguageTags();
   const language = resolveLanguage(languageSetting, languageTags);

@@ -5,7 +5,8 @@ import {App} from '../src/App';
 // Animations, toasts and cache expiry advance only while a test waits, so load cannot affect them.
 jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']});
 
-const FLUSH_DURATION_MS = 100;
+// Longer than an overlay's animation.
+const FLUSH_DURATION_MS = 200;
 
 /** Lets pending database operations and the renders that follow them finish. */
 export async function flushUpdates() {
@@ -22,7 +23,10 @@ export async function renderApp(platform) {
 /** Waits for the control, then presses it. */
 export async function pressControl(role, name) {
   const control = await screen.findByRole(role, {name});
-  await act(async () => fireEvent.press(control));
+  // The handler's promise is not awaited, because it can depend on a fake timer.
+  await act(async () => {
+    fireEvent.press(control);
+  });
   await flushUpdates();
 }
 

@@ -46,5 +46,12 @@ export function createPreviewPlatform(deviceId: string) {
       deactivate: () => document.body.removeAttribute('data-keep-awake'),
     },
     secretStore: new IndexedDbSecretStore(`cashfold-secrets-${deviceId}`),
+    systemAppearance: {
+      setAppearance: appearance =>
+        document.body.style.setProperty(
+          'color-scheme',
+          appearance === 'system' ? 'light dark' : appearance,
+        ),
+    },
   } satisfies PlatformServices;
 }

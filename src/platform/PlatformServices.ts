@@ -1,5 +1,7 @@
 import type {AxiosRequestConfig} from 'axios';
 
+import type {Appearance} from '@domain/settings';
+
 import type {Cryptography} from './Cryptography';
 import type {DatabaseDriver} from './DatabaseDriver';
 import type {DateTimePicker} from './DateTimePicker';
@@ -33,6 +35,11 @@ export interface KeepAwake {
   deactivate(): void;
 }
 
+export interface SystemAppearance {
+  /** Sets the theme of the views that the system draws, such as the cursor and the pickers. */
+  setAppearance(appearance: Appearance): void;
+}
+
 export interface DeviceLocale {
   /** The user's BCP 47 locale tags in order of preference. Never empty. */
   getLanguageTags(): string[];
@@ -64,4 +71,5 @@ export interface PlatformServices {
   httpAdapter: AxiosRequestConfig['adapter'];
   keepAwake: KeepAwake;
   secretStore: SecretStore;
+  systemAppearance: SystemAppearance;
 }

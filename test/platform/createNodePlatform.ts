@@ -6,6 +6,7 @@ import {
   FakeDateTimePicker,
   FakeDeviceAuthenticator,
   FakeKeepAwake,
+  FakeSystemAppearance,
   InMemoryFileAccess,
   InMemorySecretStore,
 } from './fakes';
@@ -39,5 +40,6 @@ export function createNodePlatform(directoryPath: string) {
     httpAdapter: () => Promise.reject(new Error('httpAdapter is not configured')),
     keepAwake: new FakeKeepAwake(),
     secretStore: new InMemorySecretStore(),
+    systemAppearance: new FakeSystemAppearance(),
   };
 }

@@ -50,6 +50,14 @@ export class FakeKeepAwake {
   }
 }
 
+export class FakeSystemAppearance {
+  appearance = 'system';
+
+  setAppearance(appearance) {
+    this.appearance = appearance;
+  }
+}
+
 export class FakeDeviceAuthenticator {
   availability = 'available';
   biometricResult = 'success';

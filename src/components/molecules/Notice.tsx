@@ -5,6 +5,7 @@ import {RADIUS, SPACING, useColors} from '@theme';
 import {AppText} from '../atoms/AppText';
 import {Icon, type IconName} from '../atoms/Icon';
 import {TextButton} from '../atoms/TextButton';
+import {useAnnouncement} from '../useAnnouncement';
 
 interface NoticeProps {
   tone: 'positive' | 'warning' | 'negative';
@@ -16,6 +17,7 @@ interface NoticeProps {
 
 export function Notice({tone, icon, title, message, actions = []}: NoticeProps) {
   const colors = useColors();
+  useAnnouncement(tone === 'negative' ? message : undefined);
   return (
     <View
       role={tone === 'negative' ? 'alert' : undefined}

@@ -9,7 +9,11 @@ import {ProgressBar} from '../atoms/ProgressBar';
 export function ProgressIndicator({label, fraction}: {label: string; fraction: number}) {
   return (
     <View style={styles.indicator}>
-      <AppText aria-live="polite" variant="label" color="textSecondary" align="center">
+      <AppText
+        accessibilityLiveRegion="polite"
+        variant="label"
+        color="textSecondary"
+        align="center">
         {label}
       </AppText>
       <ProgressBar label={label} fraction={fraction} />

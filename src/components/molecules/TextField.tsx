@@ -12,6 +12,7 @@ import {
 } from '@theme';
 
 import {AppText} from '../atoms/AppText';
+import {useAnnouncement} from '../useAnnouncement';
 import {Section} from './Section';
 
 export interface TextFieldProps extends TextInputProps {
@@ -46,6 +47,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const hasError = errorMessage !== undefined;
   const message = errorMessage ?? hint;
+  useAnnouncement(errorMessage);
 
   const field = (
     <View style={styles.field}>
@@ -79,7 +81,6 @@ export function TextField({
       {message !== undefined && (
         <AppText
           role={hasError ? 'alert' : undefined}
-          aria-live="polite"
           variant="caption"
           color={hasError ? 'negative' : 'textSecondary'}
           style={styles.message}>

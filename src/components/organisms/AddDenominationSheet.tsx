@@ -11,6 +11,7 @@ import {SPACING} from '@theme';
 import {Button} from '../atoms/Button';
 import {SegmentedControl} from '../atoms/SegmentedControl';
 import {AmountField} from '../molecules/AmountField';
+import {useOverlayAutoFocus} from '../useOverlayAutoFocus';
 import {BottomSheet} from './BottomSheet';
 
 interface AddDenominationSheetProps {
@@ -23,6 +24,7 @@ interface AddDenominationSheetProps {
 export function AddDenominationSheet({currencyCode, onSubmit, onClose}: AddDenominationSheetProps) {
   const {t} = useTranslation();
   const {locale} = useFormatter();
+  const inputRef = useOverlayAutoFocus();
   const [kind, setKind] = useState<DenominationKind>('bill');
   const [valueText, setValueText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -57,7 +59,7 @@ export function AddDenominationSheet({currencyCode, onSubmit, onClose}: AddDenom
           onChange={setKind}
         />
         <AmountField
-          autoFocus
+          ref={inputRef}
           variant="muted"
           label={t('common.addDenomination.value')}
           hint={t('common.addDenomination.hint', {currencyCode})}

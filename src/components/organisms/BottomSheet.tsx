@@ -1,14 +1,9 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {useKeyboardState} from 'react-native-keyboard-controller';
-import Animated, {
-  SlideInDown,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createStylesHook, RADIUS, SPACING} from '@theme';
@@ -43,13 +38,17 @@ export function BottomSheet({
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const paddingBottom = SPACING.gap + (isKeyboardVisible ? 0 : insets.bottom);
 
-  const dragOffset = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({transform: [{translateY: dragOffset.get()}]}));
+  // A layout animation would slide to a stale position, because an Android modal resizes on opening.
+  const offsetY = useSharedValue(useWindowDimensions().height);
+  useEffect(() => {
+    offsetY.set(withTiming(0, {duration: OVERLAY_ANIMATION_MS}));
+  }, [offsetY]);
+  const offsetStyle = useAnimatedStyle(() => ({transform: [{translateY: offsetY.get()}]}));
   const dragGesture = usePanGesture({
     runOnJS: true,
-    onUpdate: event => dragOffset.set(Math.max(event.translationY, 0)),
+    onUpdate: event => offsetY.set(Math.max(event.translationY, 0)),
     onDeactivate: event => {
-      dragOffset.set(withTiming(0));
+      offsetY.set(withTiming(0));
       if (event.translationY > DISMISS_DISTANCE) {
         onClose();
       }
@@ -58,9 +57,7 @@ export function BottomSheet({
 
   return (
     <ModalOverlay label={title} position="bottom" onClose={onClose}>
-      <Animated.View
-        entering={SlideInDown.duration(OVERLAY_ANIMATION_MS)}
-        style={[styles.sheet, isFullHeight && styles.fullHeight, dragStyle]}>
+      <Animated.View style={[styles.sheet, isFullHeight && styles.fullHeight, offsetStyle]}>
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
             <Touchable

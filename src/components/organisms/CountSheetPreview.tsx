@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -12,6 +11,8 @@ import {AppText} from '../atoms/AppText';
 import {Button} from '../atoms/Button';
 import {Notice} from '../molecules/Notice';
 import {BottomSheet} from './BottomSheet';
+import {waitForOverlayDismissal} from './ModalOverlay';
+import {showErrorToast} from './ToastHost';
 
 /** Shows a count sheet and shares it as text. "Hide amounts" masks only the preview. */
 export function CountSheetPreview({sheet, onClose}: {sheet: CountSheet; onClose(): void}) {
@@ -19,16 +20,15 @@ export function CountSheetPreview({sheet, onClose}: {sheet: CountSheet; onClose(
   const styles = useStyles();
   const formatter = useFormatter();
   const {fileAccess} = usePlatform();
-  const [status, setStatus] = useState<'idle' | 'sharing' | 'failed'>('idle');
 
   async function shareSheet() {
     const unmaskedFormatter = createMoneyFormatter(t, formatter.locale, false);
-    setStatus('sharing');
+    onClose();
+    await waitForOverlayDismissal();
     try {
       await fileAccess.shareText(formatCountSheet(sheet, unmaskedFormatter));
-      onClose();
     } catch {
-      setStatus('failed');
+      showErrorToast(t('history.countSheet.failed'));
     }
   }
 
@@ -45,19 +45,7 @@ export function CountSheetPreview({sheet, onClose}: {sheet: CountSheet; onClose(
           icon="lock-open-variant-outline"
           message={t('history.countSheet.notEncrypted')}
         />
-        {status === 'failed' && (
-          <Notice
-            tone="negative"
-            icon="alert-circle-outline"
-            message={t('history.countSheet.failed')}
-          />
-        )}
-        <Button
-          icon="tray-arrow-up"
-          label={t('history.countSheet.share')}
-          isBusy={status === 'sharing'}
-          onPress={shareSheet}
-        />
+        <Button icon="tray-arrow-up" label={t('history.countSheet.share')} onPress={shareSheet} />
       </View>
     </BottomSheet>
   );

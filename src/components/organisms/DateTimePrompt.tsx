@@ -8,6 +8,7 @@ import {SPACING, ThemeContext, useColors} from '@theme';
 
 import {Button} from '../atoms/Button';
 import {BottomSheet} from './BottomSheet';
+import {OverlaysBlockedContext} from './ModalOverlay';
 
 interface DateTimePromptProps {
   title: string;
@@ -23,9 +24,11 @@ function SystemDialog({
   onSelect,
   onClose,
 }: DateTimePromptProps & {openDialog(options: DateTimePickerOptions): Promise<Date | null>}) {
+  const isLocked = useContext(OverlaysBlockedContext);
+  // The system's dialog stays above the lock screen, where it must change nothing.
   const handleResult = useEffectEvent((date: Date | null) => {
     onClose();
-    if (date !== null) {
+    if (date !== null && !isLocked) {
       onSelect(date);
     }
   });

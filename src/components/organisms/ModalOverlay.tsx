@@ -9,6 +9,11 @@ import {createStylesHook, SPACING} from '@theme';
 
 export const OVERLAY_ANIMATION_MS = 180;
 
+/** iOS cannot dismiss a modal that is presenting a share sheet, so the modal must close first. */
+export function waitForOverlayDismissal(): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, OVERLAY_ANIMATION_MS));
+}
+
 /** True while the app is locked. A native modal would otherwise stay above the lock screen. */
 export const OverlaysBlockedContext = createContext(false);
 

@@ -68,6 +68,8 @@ function ToastContent({type, text1, isVisible, props: {action}}: ToastContentPro
       {action && (
         <TextButton
           isInline
+          // The toast's swipe handler would otherwise take over a tap that moves 3 points.
+          cancelable={false}
           label={action.label}
           style={styles.action}
           onPress={handleActionPress}

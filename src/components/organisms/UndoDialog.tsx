@@ -27,13 +27,15 @@ export function UndoDialog({transaction, endpointNames, ...dialogProps}: UndoDia
       confirmLabel={t('history.undo.action')}
       {...dialogProps}>
       <View style={styles.summary}>
-        <Amount
-          amountMinor={totalMinor}
-          currencyCode={currencyCode}
-          hasPlusSign={type === 'recount'}
-          size={32}
-          maxWidthFraction={0.7}
-        />
+        {type !== 'exchange' && (
+          <Amount
+            amountMinor={totalMinor}
+            currencyCode={currencyCode}
+            hasPlusSign={type === 'recount'}
+            size={32}
+            maxWidthFraction={0.7}
+          />
+        )}
         <AppText variant="callout" color="textSecondary">
           {t(`history.undo.effect.${type}`, endpointNames)} {t('history.undo.entryStays')}
         </AppText>

@@ -35,4 +35,6 @@ export interface CsvExportRequest {
   destination: 'share' | 'save';
   signal: AbortSignal;
   onProgress(exportedCount: number): void;
+  /** Awaited before the system's share sheet or save dialog opens. */
+  onFileCreated(): Promise<void>;
 }

@@ -1,5 +1,5 @@
 import {activateKeepAwake, deactivateKeepAwake} from '@sayem314/react-native-keep-awake';
-import {Platform} from 'react-native';
+import {Appearance, Platform} from 'react-native';
 
 import type {PlatformServices} from '../PlatformServices';
 import {appLifecycle} from './appLifecycle';
@@ -41,5 +41,9 @@ export function createNativePlatform({syncServerUrl}: LaunchProperties): Platfor
     httpAdapter: 'xhr',
     keepAwake: {activate: activateKeepAwake, deactivate: deactivateKeepAwake},
     secretStore: new KeychainSecretStore(),
+    systemAppearance: {
+      setAppearance: appearance =>
+        Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+    },
   };
 }

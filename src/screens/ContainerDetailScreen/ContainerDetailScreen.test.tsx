@@ -4,6 +4,7 @@ import {buildRecount, buildRemoval, COUNTS_OF_61_USD, USD_20_BILL} from '@test/b
 import {failStatements, suspendStatements} from '@test/databaseHelpers';
 import {createLedgerFixture} from '@test/ledgerFixture';
 import {openContainer, pressButton, renderApp} from '@test/renderApp';
+import {createSyncedPair, syncDevices} from '@test/sync/syncFixture';
 
 async function openSafe(platform) {
   await renderApp(platform);
@@ -92,4 +93,37 @@ it('loads on retry after a failed read', async () => {
   await pressButton('Try again');
 
   expect(await screen.findByText('Count your cash to begin')).toBeOnTheScreen();
+});
+
+describe('after two devices removed the same bill', () => {
+  async function openSafeWithShortfall() {
+    const counts = {[USD_20_BILL.id]: 1};
+    const {deviceA, deviceB, container} = await createSyncedPair({counts});
+    await deviceA.ledgerService.saveTransaction(buildRemoval(container, counts));
+    await deviceB.ledgerService.saveTransaction(buildRemoval(container, counts));
+    await syncDevices(deviceA, deviceB);
+    await openSafe(deviceA.platform);
+  }
+
+  it('names the missing bill', async () => {
+    await openSafeWithShortfall();
+
+    expect(await screen.findByText(/before they synced: 1 × \$20\./)).toBeOnTheScreen();
+  });
+
+  it('leads to Recount', async () => {
+    await openSafeWithShortfall();
+
+    await pressButton('Recount now');
+
+    expect(await screen.findByRole('heading', {name: 'Recount Safe'})).toBeOnTheScreen();
+  });
+
+  it('leads to the entry that can be undone', async () => {
+    await openSafeWithShortfall();
+
+    await pressButton('Undo in History');
+
+    expect(await screen.findByText('Undo')).toBeOnTheScreen();
+  });
 });

@@ -136,7 +136,7 @@ describe('export', () => {
     expect(screen.getByText('0 of 3 ready')).toBeOnTheScreen();
   });
 
-  it('shows a failure in the sheet', async () => {
+  it('reports a failure', async () => {
     const {platform} = await renderThreeEntries();
     jest.spyOn(platform.fileAccess, 'shareFile').mockRejectedValue(new Error('ENOSPC'));
 

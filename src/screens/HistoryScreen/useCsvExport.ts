@@ -1,17 +1,18 @@
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {showSuccessToast} from '@components/organisms/ToastHost';
+import {waitForOverlayDismissal} from '@components/organisms/ModalOverlay';
+import {showErrorToast, showSuccessToast} from '@components/organisms/ToastHost';
 import type {CsvExportRequest} from '@domain/history/csvExport';
 import type {HistoryFilter} from '@domain/history/history';
 import {useFormatter} from '@i18n/FormatterContext';
 import {useAppDispatch} from '@store/hooks';
 import {exportHistory} from '@store/thunks/exportHistory';
 
-type ExportState = {status: 'idle' | 'failed'} | {status: 'running'; exportedCount: number};
+type ExportState = {status: 'idle'} | {status: 'running'; exportedCount: number};
 
 /** Unmounting cancels a running export, so no share sheet opens over the lock screen. */
-export function useCsvExport(filter: HistoryFilter, onExported: () => void) {
+export function useCsvExport(filter: HistoryFilter, closeSheet: () => void) {
   const {t} = useTranslation();
   const {locale, describeDenomination} = useFormatter();
   const dispatch = useAppDispatch();
@@ -34,18 +35,21 @@ export function useCsvExport(filter: HistoryFilter, onExported: () => void) {
       },
       signal: abortControllerRef.current.signal,
       onProgress: exportedCount => setExportState({status: 'running', exportedCount}),
+      onFileCreated: () => {
+        closeSheet();
+        return waitForOverlayDismissal();
+      },
     };
 
     setExportState({status: 'running', exportedCount: 0});
     try {
       const isConfirmed = await dispatch(exportHistory(request));
-      setExportState({status: 'idle'});
       if (isConfirmed) {
-        onExported();
         showSuccessToast(t('history.export.done'));
       }
     } catch {
-      setExportState({status: 'failed'});
+      closeSheet();
+      showErrorToast(t('history.export.failed'));
     }
   }
 

@@ -23,6 +23,14 @@ it('applies the dark appearance', async () => {
   expect(screen.getByRole('heading', {name: 'Settings'})).toHaveStyle({color: '#F2F2FA'});
 });
 
+it('passes the appearance on to the system’s views', async () => {
+  const {platform} = await renderSettings();
+
+  await selectDarkAppearance();
+
+  expect(platform.systemAppearance.appearance).toBe('dark');
+});
+
 it('keeps the appearance across a restart', async () => {
   const {app, platform} = await renderSettings();
   await selectDarkAppearance();

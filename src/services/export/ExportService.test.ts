@@ -22,6 +22,7 @@ function buildExportRequest(overrides = {}) {
     destination: 'share',
     signal: new AbortController().signal,
     onProgress: () => {},
+    onFileCreated: async () => {},
     ...overrides,
   };
 }

@@ -35,6 +35,7 @@ export class ExportService {
       // Without the byte order mark, Excel assumes a legacy code page.
       bytes: cryptography.convertTextToBytes(BYTE_ORDER_MARK + text, 'utf8'),
     };
+    await request.onFileCreated();
     return request.destination === 'save' ? fileAccess.saveFile(file) : fileAccess.shareFile(file);
   }
 

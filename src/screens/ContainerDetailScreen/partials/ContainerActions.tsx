@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {AppText} from '@components/atoms/AppText';
 import {Icon} from '@components/atoms/Icon';
@@ -21,40 +22,43 @@ export function ContainerActions({containerId}: {containerId: string}) {
   const isLargeText = useIsLargeText();
 
   return (
-    <ActionBar style={styles.bar}>
-      {ACTIONS.map(({name, icon}) => {
-        const color = name === 'add' ? 'onAccent' : 'onPrimary';
-        return (
-          <Touchable
-            key={name}
-            aria-label={t(`containers.actions.${name}`)}
-            style={[
-              styles.action,
-              name === 'add' && styles.mainAction,
-              isLargeText && styles.wideAction,
-            ]}
-            onPress={() =>
-              name === 'history'
-                ? navigation.navigate('ContainerHistory', {containerId})
-                : navigation.navigate('Count', {containerId, type: name})
-            }>
-            <Icon name={icon} color={color} />
-            <AppText
-              variant="caption"
-              weight="semibold"
-              color={color}
-              maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
-              {t(`containers.actions.${name}`)}
-            </AppText>
-          </Touchable>
-        );
-      })}
+    <ActionBar>
+      <View style={styles.row}>
+        {ACTIONS.map(({name, icon}) => {
+          const color = name === 'add' ? 'onAccent' : 'onPrimary';
+          return (
+            <Touchable
+              key={name}
+              aria-label={t(`containers.actions.${name}`)}
+              style={[
+                styles.action,
+                name === 'add' && styles.mainAction,
+                isLargeText && styles.wideAction,
+              ]}
+              onPress={() =>
+                name === 'history'
+                  ? navigation.navigate('ContainerHistory', {containerId})
+                  : navigation.navigate('Count', {containerId, type: name})
+              }>
+              <Icon name={icon} color={color} />
+              <AppText
+                variant="caption"
+                weight="semibold"
+                color={color}
+                maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
+                {t(`containers.actions.${name}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
     </ActionBar>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
-  bar: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  // Yoga ignores a row's own padding in a percentage minWidth, so this row has none.
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
   action: {
     flexGrow: 1,
     minWidth: '21%',

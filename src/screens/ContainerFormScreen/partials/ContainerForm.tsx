@@ -70,6 +70,7 @@ export function ContainerForm({params, containers}: ContainerFormProps) {
         label={t('containers.form.goal')}
         placeholder={t('containers.form.goalPlaceholder')}
         currencyCode={currencyField.value}
+        returnKeyType="done"
         {...goalProps}
       />
       <IconAndColorPicker

@@ -52,13 +52,6 @@ export function ExportSheet({filter, isFiltered, onClose}: ExportSheetProps) {
           icon="lock-open-variant-outline"
           message={t('history.export.notEncrypted')}
         />
-        {exportState.status === 'failed' && (
-          <Notice
-            tone="negative"
-            icon="alert-circle-outline"
-            message={t('history.export.failed')}
-          />
-        )}
         {exportState.status === 'running' ? (
           renderProgress(exportState.exportedCount, totalCount)
         ) : (

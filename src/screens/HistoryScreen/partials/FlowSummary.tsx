@@ -76,7 +76,7 @@ export function FlowSummary({query, onClear}: FlowSummaryProps) {
     <View
       style={[styles.summary, query.currentData === undefined && query.isFetching && styles.stale]}>
       <View style={styles.header}>
-        <AppText aria-live="polite" variant="overline" color="textSecondary">
+        <AppText accessibilityLiveRegion="polite" variant="overline" color="textSecondary">
           {t('history.entryCount', {count: countTransactions(query.data)})}
         </AppText>
         <TextButton isInline label={t('history.filters.clear')} onPress={onClear} />

@@ -1,8 +1,8 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 
 import {AppText} from '@components/atoms/AppText';
 import {Icon, type IconName} from '@components/atoms/Icon';
+import {useAnnouncement} from '@components/useAnnouncement';
 import {type ColorName, createStylesHook, MAX_FONT_SCALE, SIZES} from '@theme';
 
 interface StatusMessageProps {
@@ -20,10 +20,7 @@ export function StatusMessage({
   color = 'onPrimaryNegative',
 }: StatusMessageProps) {
   const styles = useStyles();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(announcement);
 
   return (
     <View style={styles.container}>

@@ -60,7 +60,7 @@ export function StatusCard() {
         <View style={styles.content}>
           <View style={styles.summary}>
             <View style={styles.text}>
-              <AppText aria-live="polite" variant="title" color="onPrimary">
+              <AppText accessibilityLiveRegion="polite" variant="title" color="onPrimary">
                 {title}
               </AppText>
               <AppText variant="caption" color="onPrimarySecondary">
