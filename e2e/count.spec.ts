@@ -84,7 +84,7 @@ test('the whole USD grid fits above the footer', async ({app}) => {
 
 test('a whole count and its note are typed without closing the keyboard', async ({app, page}) => {
   await openCount(app, 'Add');
-  await app.getField('$100 bills, quantity').click();
+  await app.getField('$100 bills, quantity').focus();
 
   for (const field of await page.getByRole('textbox').all()) {
     await expect(field).toBeFocused();
@@ -94,6 +94,38 @@ test('a whole count and its note are typed without closing the keyboard', async 
 
   await expect(app.getField('Note')).toBeFocused();
   await expect(getFooter(app)).toContainText('$372.82');
+});
+
+test('a tap on a quantity selects it, so that typing replaces it', async ({app, page}) => {
+  await openCount(app, 'Add');
+  await fillQuantities(app, {'$20 bills': 37});
+  const field = app.getField('$20 bills, quantity');
+  // The wrapper receives the touch, so that a swipe from the field scrolls on Android.
+  await expect(field).toHaveCSS('pointer-events', 'none');
+
+  await field.locator('..').click();
+  await expect(field).toHaveJSProperty('selectionStart', 0);
+  await page.keyboard.type('15');
+
+  await expect(field).toHaveValue('15');
+});
+
+test('a note that is too long keeps its end', async ({app}) => {
+  const note = `${'n'.repeat(500)} end`;
+  await openCount(app, 'Add');
+  await app.pressButton('Add a note');
+
+  await app.fillField('Note', note);
+
+  await expect(app.getField('Note')).toHaveValue(note);
+});
+
+test('the amount sheet focuses its field', async ({app}) => {
+  await openCount(app, 'Add');
+
+  await app.pressButton(/Enter amount$/);
+
+  await expect(app.getField('Amount')).toBeFocused();
 });
 
 test('Previous selects the quantity before, so that typing replaces it', async ({app, page}) => {

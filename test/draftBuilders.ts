@@ -24,6 +24,7 @@ export function buildContainerDetail(name, counts = {}, overrides = {}) {
       createHolding(denomination, counts[denomination.id]),
     ),
     latestRecount: null,
+    latestMovementAt: null,
     ...overrides,
   };
 }
@@ -32,6 +33,7 @@ export function buildContainerDetail(name, counts = {}, overrides = {}) {
 export function buildRecords(counts = {}, overrides = {}) {
   return {
     container: buildContainerDetail('Safe', counts),
+    isContainerDeleted: false,
     targetContainer: buildContainerDetail('Envelope'),
     denominations: USD_DENOMINATIONS,
     ...overrides,

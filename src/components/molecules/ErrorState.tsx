@@ -1,3 +1,4 @@
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {translateError} from '@i18n/translateError';
@@ -6,8 +7,33 @@ import {Button} from '../atoms/Button';
 import {IconTile} from '../atoms/IconTile';
 import {EmptyState} from './EmptyState';
 
+function isNotFoundError(error: unknown): boolean {
+  const code = typeof error === 'object' && error !== null && 'code' in error && error.code;
+  return code === 'containerNotFound' || code === 'transactionNotFound';
+}
+
+/** A retry cannot load a deleted record, and the screens below this one may show it too. */
+function NotFoundState({error}: {error: unknown}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      illustration={<IconTile icon="trash-can-outline" tint="amber" size={76} />}
+      title={t('history.notFound.title')}
+      message={translateError(error, t)}>
+      <Button
+        label={t('history.notFound.action')}
+        onPress={() => navigation.dispatch(StackActions.popTo('Tabs', {screen: 'Containers'}))}
+      />
+    </EmptyState>
+  );
+}
+
 export function ErrorState({error, onRetry}: {error: unknown; onRetry(): void}) {
   const {t} = useTranslation();
+  if (isNotFoundError(error)) {
+    return <NotFoundState error={error} />;
+  }
   return (
     <EmptyState
       illustration={<IconTile icon="alert-circle-outline" tint="red" size={76} />}

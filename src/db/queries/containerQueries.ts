@@ -1,4 +1,5 @@
 import type {Container} from '@domain/ledger/container';
+import type {Timestamp} from '@domain/timestamps';
 import type {SqlExecutor} from '@platform/DatabaseDriver';
 
 import {insertRows, type UpsertOptions} from '../insertRows';
@@ -32,6 +33,19 @@ export async function selectEarliestCurrencyCodes(
      FROM containers WHERE deleted_at IS NULL`,
   );
   return new Map(rows.map(row => [row.id, row.currencyCode]));
+}
+
+export async function selectLatestMovementAt(
+  executor: SqlExecutor,
+  containerId: string,
+): Promise<Timestamp | null> {
+  const [row] = await executor.execute<{occurredAt: Timestamp}>(
+    `SELECT occurred_at AS occurredAt FROM container_transactions
+     WHERE container_id = ? AND type != 'recount' AND undone = 0
+     ORDER BY occurred_at DESC LIMIT 1`,
+    [containerId],
+  );
+  return row?.occurredAt ?? null;
 }
 
 export function upsertContainers(

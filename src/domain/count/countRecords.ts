@@ -1,13 +1,15 @@
 import type {ContainerDetail, ContainerSummary} from '../ledger/container';
 import type {Denomination} from '../ledger/denomination';
 import {getHeldQuantities} from '../ledger/holding';
-import type {Quantities} from '../ledger/transaction';
+import type {Quantities, Transaction} from '../ledger/transaction';
 import type {Timestamp} from '../timestamps';
 import type {Draft, DraftSide} from './draft';
 
 /** The stored records that a draft is checked against. */
 export interface CountRecords {
   container: ContainerDetail;
+  /** A sync can delete `container` during the count. It then holds the last values read. */
+  isContainerDeleted: boolean;
   /** Where a transfer would go, or null while that is undecided. Other types ignore it. */
   targetContainer: ContainerDetail | null;
   /** Those of the draft's currency. Bills before coins, by descending value. */
@@ -29,10 +31,13 @@ export function listTransferTargets(
   );
 }
 
-/** The chosen target if it is still possible, or else the only possible one. */
+/** The chosen target, or null once it is deleted. Without a choice, the only possible target. */
 export function findTransferTargetId(draft: Draft, containers: ContainerSummary[]): string | null {
   const targets = listTransferTargets(draft, containers);
-  return targets.find(({id}) => id === draft.targetContainerId || targets.length === 1)?.id ?? null;
+  if (draft.targetContainerId === null && targets.length === 1) {
+    return targets[0]?.id ?? null;
+  }
+  return targets.find(({id}) => id === draft.targetContainerId)?.id ?? null;
 }
 
 export function listInvolvedContainers(
@@ -77,6 +82,14 @@ export function getHeldTotalMinor(container: ContainerSummary, currencyCode: str
   return totals.find(total => total.currencyCode === currencyCode)?.totalMinor ?? 0;
 }
 
+/** A recount replaces the current holdings, so it would cancel a movement dated after it. */
+export function isOutdatedRecount({type, occurredAt}: Draft, {container}: CountRecords): boolean {
+  if (type !== 'recount' || occurredAt === null || container.latestMovementAt === null) {
+    return false;
+  }
+  return occurredAt < container.latestMovementAt;
+}
+
 /** A recount dated after the draft. Its counts already include the draft's cash. */
 export function findLaterRecount(draft: Draft, records: CountRecords): LaterRecount | null {
   if (draft.occurredAt === null) {
@@ -93,4 +106,16 @@ export function findLaterRecount(draft: Draft, records: CountRecords): LaterReco
     }
   }
   return null;
+}
+
+/** A recount saved after the transaction. It has replaced the transaction's effect on the holdings. */
+export function findSupersedingRecount(
+  {currencyCode, createdAt}: Pick<Transaction, 'currencyCode' | 'createdAt'>,
+  container: ContainerDetail | undefined,
+): LaterRecount | null {
+  const recount = container?.latestRecount;
+  if (!recount || container.currencyCode !== currencyCode || recount.createdAt < createdAt) {
+    return null;
+  }
+  return {transactionId: recount.id, occurredAt: recount.occurredAt, containerName: container.name};
 }

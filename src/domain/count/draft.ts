@@ -56,7 +56,7 @@ export function isMovementType(type: TransactionType): type is MovementType {
   return MOVEMENT_TYPES.some(movementType => movementType === type);
 }
 
-/** In a recount, an entered 0 is a finding too. */
+/** In a recount, an entered 0 counts as input. */
 export function hasEnteredQuantities({type, quantities, returnedQuantities}: Draft): boolean {
   return [...Object.values(quantities), ...Object.values(returnedQuantities)].some(
     quantity => quantity > 0 || type === 'recount',

@@ -56,6 +56,13 @@ describe('setContainer', () => {
     });
   });
 
+  it('drops a target of another currency', () => {
+    const draft = buildDraft('transfer', {targetContainerId: 'Envelope'});
+    const container = buildContainerDetail('Wallet', {}, {currencyCode: 'JPY'});
+
+    expect(setContainer(draft, container).targetContainerId).toBeNull();
+  });
+
   it('drops a fixed amount of another currency', () => {
     const draft = buildDraft('add', {fixedAmountMinor: 1200});
     const container = buildContainerDetail('Wallet', {}, {currencyCode: 'JPY'});

@@ -55,11 +55,14 @@ export function setContainer(draft: Draft, {id, currencyCode}: ContainerSummary)
   if (id === draft.containerId) {
     return draft;
   }
+  if (currencyCode !== draft.currencyCode) {
+    const clearedDraft = omitZeroEntries(clearFixedAmount(draft));
+    return {...clearedDraft, containerId: id, targetContainerId: null, currencyCode};
+  }
   return {
-    ...omitZeroEntries(currencyCode === draft.currencyCode ? draft : clearFixedAmount(draft)),
+    ...omitZeroEntries(draft),
     containerId: id,
     targetContainerId: id === draft.targetContainerId ? draft.containerId : draft.targetContainerId,
-    currencyCode,
   };
 }
 

@@ -12,6 +12,7 @@ import {type DraftTotals, getDraftTotals} from './draftTotals';
 
 export type SaveBlocker =
   | {reason: 'empty' | 'targetMissing' | 'changeTooLarge'}
+  | {reason: 'containerLoading' | 'containerDeleted' | 'currencyMismatch'}
   | {reason: 'shortfall'; container: ContainerDetail}
   | {
       reason: 'insufficientHolding';
@@ -30,6 +31,21 @@ export function findShortfallContainer(
     return null;
   }
   return listInvolvedContainers(draft, records).find(({hasShortfall}) => hasShortfall) ?? null;
+}
+
+function findContainerBlocker(
+  draft: Draft,
+  {container, isContainerDeleted}: CountRecords,
+): SaveBlocker | null {
+  if (isContainerDeleted) {
+    return {reason: 'containerDeleted'};
+  }
+  // The records hold the previous container until the chosen one is read.
+  if (container.id !== draft.containerId) {
+    return {reason: 'containerLoading'};
+  }
+  const currencyCodes = [container, ...container.foreignTotals].map(total => total.currencyCode);
+  return currencyCodes.includes(draft.currencyCode) ? null : {reason: 'currencyMismatch'};
 }
 
 function findLimitBlocker(
@@ -64,6 +80,10 @@ function findTotalBlocker(draft: Draft, {countedMinor, netMinor}: DraftTotals): 
 
 /** Returns why the draft cannot be saved yet, or null when it can. */
 export function findSaveBlocker(draft: Draft, records: CountRecords): SaveBlocker | null {
+  const containerBlocker = findContainerBlocker(draft, records);
+  if (containerBlocker) {
+    return containerBlocker;
+  }
   const shortfallContainer = findShortfallContainer(draft, records);
   if (shortfallContainer) {
     return {reason: 'shortfall', container: shortfallContainer};

@@ -62,7 +62,9 @@ export interface ContainerSummary extends ContainerInput {
 export interface ContainerDetail extends ContainerSummary {
   /** Bills before coins, by descending value. */
   holdings: Holding[];
-  latestRecount: {id: string; occurredAt: Timestamp} | null;
+  latestRecount: {id: string; createdAt: Timestamp; occurredAt: Timestamp} | null;
+  /** The latest `occurredAt` of a transaction that is neither a recount nor undone. */
+  latestMovementAt: Timestamp | null;
 }
 
 export function toContainerIcon(iconName: string): ContainerIcon {

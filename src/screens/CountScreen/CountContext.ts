@@ -4,6 +4,8 @@ import {shallowEqual} from 'react-redux';
 import type {CountRecords} from '@domain/count/countRecords';
 import type {Draft} from '@domain/count/draft';
 import type {ContainerSummary} from '@domain/ledger/container';
+import {toTimestamp} from '@domain/timestamps';
+import {usePlatform} from '@platform/PlatformContext';
 import {useAppDispatch, useAppSelector} from '@store/hooks';
 import {editDraft, selectDraft} from '@store/slices/draftSlice';
 
@@ -37,10 +39,13 @@ export function useDraftSelector<Value>(
 
 export function useEditDraft() {
   const dispatch = useAppDispatch();
+  const {clock} = usePlatform();
   const {initialDraft, records} = useCountContext();
   return useCallback(
-    (update: (draft: Draft, records: CountRecords) => Draft) =>
-      dispatch(editDraft(initialDraft, draft => update(draft, records))),
-    [dispatch, initialDraft, records],
+    (update: (draft: Draft, records: CountRecords) => Draft) => {
+      const editedAt = toTimestamp(clock.getWallTimeMs());
+      dispatch(editDraft(initialDraft, draft => update(draft, records), editedAt));
+    },
+    [clock, dispatch, initialDraft, records],
   );
 }

@@ -11,6 +11,7 @@ import {CountEditor} from './partials/CountEditor';
 import {PendingCount} from './partials/PendingCount';
 import {useCountSession} from './useCountSession';
 import {useKeepAwake} from './useKeepAwake';
+import {useSyncOnMount} from './useSyncOnMount';
 
 function DraftScreen({initialDraft}: {initialDraft: Draft}) {
   const {session, queries} = useCountSession(initialDraft);
@@ -29,8 +30,11 @@ export function CountScreen({route}: ScreenProps<'Count'>) {
   const [initialDraft, setInitialDraft] = useState(storedDraft);
   const containerQuery = useGetContainerQuery(initialDraft ? skipToken : containerId);
   useKeepAwake();
+  useSyncOnMount();
   // The toast of the previous save would cover the footer.
-  useEffect(hideToast, []);
+  useEffect(() => {
+    hideToast();
+  }, []);
 
   if (initialDraft) {
     return <DraftScreen initialDraft={initialDraft} />;

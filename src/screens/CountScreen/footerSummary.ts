@@ -38,11 +38,15 @@ function formatEnteredAmount(amountMinor: number, {draft, formatter}: SummaryCon
 }
 
 function getBlockerMessage(context: SummaryContext): string | null {
-  const {draft, blocker, t, formatter} = context;
+  const {draft, blocker, records, t, formatter} = context;
   switch (blocker?.reason) {
     case undefined:
     case 'empty':
+    case 'containerLoading':
       return null;
+    case 'containerDeleted':
+    case 'currencyMismatch':
+      return t(`count.blocker.${blocker.reason}`, {currencyCode: records.container.currencyCode});
     case 'targetMissing':
     case 'changeTooLarge':
     case 'shortfall':
@@ -120,7 +124,7 @@ function getExchangeSummary(context: SummaryContext): FooterSummary {
   };
 }
 
-function getRecountSummary({draft, records, t, formatter}: SummaryContext): FooterSummary {
+function getUnmaskedRecountSummary({draft, records, t, formatter}: SummaryContext): FooterSummary {
   const {countedMinor} = getDraftTotals(draft, records);
   const recordedMinor = getHeldTotalMinor(records.container, draft.currencyCode);
   const outcome = getRecountOutcome(countedMinor - recordedMinor);
@@ -151,15 +155,21 @@ function getMaskedRecountSummary({draft, records, t}: SummaryContext): FooterSum
   };
 }
 
+function getRecountSummary(context: SummaryContext): FooterSummary {
+  const summary = context.formatter.areAmountsHidden
+    ? getMaskedRecountSummary(context)
+    : getUnmaskedRecountSummary(context);
+  const caption = getBlockerMessage(context);
+  return caption === null ? summary : {...summary, caption, isCaptionWarning: true};
+}
+
 export function getFooterSummary(context: SummaryContext): FooterSummary {
   const {type} = context.draft;
   switch (type) {
     case 'exchange':
       return getExchangeSummary(context);
     case 'recount':
-      return context.formatter.areAmountsHidden
-        ? getMaskedRecountSummary(context)
-        : getRecountSummary(context);
+      return getRecountSummary(context);
     default:
       return getMovementSummary(type, context);
   }

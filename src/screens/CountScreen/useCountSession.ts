@@ -30,8 +30,11 @@ export function useCountSession(initialDraft: Draft) {
   const targetQuery = useGetContainerQuery(targetId ?? skipToken);
   const denominationsQuery = useListDenominationsQuery(currencyCode);
 
+  // Unlike `currentData`, `data` outlasts a change of container, so the grid stays mounted.
   const container = containerQuery.data;
-  const targetContainer = targetId === null ? null : (targetQuery.data ?? null);
+  const isContainerDeleted =
+    container !== undefined && containerQuery.error?.code === 'containerNotFound';
+  const targetContainer = targetQuery.currentData ?? null;
   const denominations = denominationsQuery.data;
   const session = useMemo<CountSession | undefined>(
     () =>
@@ -40,10 +43,12 @@ export function useCountSession(initialDraft: Draft) {
       denominations && {
         initialDraft,
         containers,
-        records: {container, targetContainer, denominations},
+        records: {container, isContainerDeleted, targetContainer, denominations},
       },
-    [container, containers, denominations, initialDraft, targetContainer],
+    [container, containers, denominations, initialDraft, isContainerDeleted, targetContainer],
   );
 
-  return {session, queries: [containersQuery, containerQuery, targetQuery, denominationsQuery]};
+  // A deleted container blocks Save instead of failing the screen, which would lose the draft.
+  const otherQueries = [containersQuery, targetQuery, denominationsQuery];
+  return {session, queries: isContainerDeleted ? otherQueries : [containerQuery, ...otherQueries]};
 }

@@ -7,7 +7,7 @@ import {getContainerIds, MAX_NOTE_LENGTH} from '@domain/ledger/transaction';
 import {getTransactionTitle} from '@i18n/transactionText';
 import type {CountParamList} from '@navigation/routes/countRoutes';
 
-type CountParams = CountParamList['Count'];
+export type CountParams = CountParamList['Count'];
 type Prefill = NonNullable<CountParams['prefill']>;
 
 function findLiveId(containerId: string | null, containers: ContainerSummary[]) {

@@ -18,7 +18,7 @@ export function getHeadline({type, totalMinor}: TransactionDetail, t: TFunction)
   return t(totalMinor > 0 ? 'history.detail.headline.over' : 'history.detail.headline.short');
 }
 
-/** An exchange shows the value that changed hands, because its total is always 0. */
+/** An exchange shows the value that was exchanged, because its total is always 0. */
 export function getHeadlineAmount(
   transaction: TransactionDetail,
   containers: ContainerSummary[],

@@ -2,6 +2,9 @@ import type {Database} from '@db/Database';
 import {deleteDraft, selectDrafts, upsertDrafts} from '@db/queries/draftQueries';
 import type {Draft} from '@domain/count/draft';
 
+// Drafts are not synced, so writing one must not trigger a sync.
+const WRITE_OPTIONS = {shouldNotify: false};
+
 export class DraftService {
   private readonly pendingDrafts = new Map<string, Draft>();
   private isWriting = false;
@@ -35,7 +38,7 @@ export class DraftService {
       while (this.pendingDrafts.size > 0) {
         const drafts = [...this.pendingDrafts.values()];
         this.pendingDrafts.clear();
-        await this.database.write(executor => upsertDrafts(executor, drafts));
+        await this.database.write(executor => upsertDrafts(executor, drafts), WRITE_OPTIONS);
       }
     } finally {
       this.isWriting = false;
@@ -44,6 +47,6 @@ export class DraftService {
 
   deleteDraft(draftId: string): Promise<void> {
     this.pendingDrafts.delete(draftId);
-    return this.database.write(executor => deleteDraft(executor, draftId));
+    return this.database.write(executor => deleteDraft(executor, draftId), WRITE_OPTIONS);
   }
 }

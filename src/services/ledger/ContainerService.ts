@@ -1,7 +1,11 @@
 import {v7 as generateUuidV7} from 'uuid';
 
 import type {Database} from '@db/Database';
-import {selectLiveContainers, upsertContainers} from '@db/queries/containerQueries';
+import {
+  selectLatestMovementAt,
+  selectLiveContainers,
+  upsertContainers,
+} from '@db/queries/containerQueries';
 import {selectHoldings, selectLatestRecount} from '@db/queries/holdingQueries';
 import {
   type Container,
@@ -49,6 +53,7 @@ export class ContainerService {
         ...summary,
         holdings: await selectHoldings(executor, containerId),
         latestRecount: await selectLatestRecount(executor, containerId, summary.currencyCode),
+        latestMovementAt: await selectLatestMovementAt(executor, containerId),
       };
     });
   }

@@ -10,7 +10,7 @@ const draftApi = baseApi.injectEndpoints({
     }),
     deleteDraft: build.mutation<null, string>({
       queryFn: createCommandFn(({draftService}, id) => draftService.deleteDraft(id)),
-      // The home screen appears before the write finishes, and must no longer offer the draft.
+      // The Containers screen appears before the write finishes, and must not offer the draft.
       onQueryStarted(id, {dispatch}) {
         dispatch(
           draftApi.util.updateQueryData('listDrafts', undefined, drafts =>

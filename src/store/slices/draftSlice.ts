@@ -1,6 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import {type Draft, hasUnsavedInput} from '@domain/count/draft';
+import type {Timestamp} from '@domain/timestamps';
 
 import {baseApi} from '../baseApi';
 import type {AppThunk, RootState} from '../createStore';
@@ -28,8 +29,15 @@ export function selectDraft(state: RootState, initialDraft: Draft): Draft {
   return state.draft[initialDraft.id] ?? initialDraft;
 }
 
-/** Applies `update` at once, and copies the result to the database in the background. */
-export function editDraft(initialDraft: Draft, update: (draft: Draft) => Draft): AppThunk {
+/**
+ * Applies `update` at once, and copies the result to the database in the background. An undated
+ * draft is stored with `editedAt` as its date, so that resuming it detects the transactions since.
+ */
+export function editDraft(
+  initialDraft: Draft,
+  update: (draft: Draft) => Draft,
+  editedAt: Timestamp,
+): AppThunk {
   return (dispatch, getState, {draftService}) => {
     const previousDraft = selectDraft(getState(), initialDraft);
     const draft = update(previousDraft);
@@ -38,14 +46,14 @@ export function editDraft(initialDraft: Draft, update: (draft: Draft) => Draft):
     }
     dispatch(draftEdited(draft));
     const writePromise = hasUnsavedInput(draft)
-      ? draftService.storeDraft(draft)
+      ? draftService.storeDraft({...draft, occurredAt: draft.occurredAt ?? editedAt})
       : draftService.deleteDraft(draft.id);
     // A failed copy must not interrupt counting. Save reports a storage failure that persists.
     writePromise.catch(() => undefined);
   };
 }
 
-/** Releases the draft's state. A copy that is still in the database is offered on the home screen. */
+/** Releases the draft's state. The Containers screen offers a copy that is still stored. */
 export function closeDraft(draftId: string): AppThunk {
   return dispatch => {
     dispatch(draftClosed(draftId));

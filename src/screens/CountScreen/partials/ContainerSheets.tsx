@@ -16,7 +16,7 @@ function toOption(container: ContainerSummary, {formatAmount}: Formatter): Sheet
   return {value: id, title: name, subtitle, icon, tint: color};
 }
 
-/** Once cash is entered, a container of another currency cannot take the count over. */
+/** Once cash is entered, a container of another currency is disabled. */
 export function SourceSheet({onClose}: {onClose(): void}) {
   const {t} = useTranslation();
   const formatter = useFormatter();

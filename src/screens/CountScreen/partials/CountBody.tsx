@@ -58,7 +58,7 @@ function CountBodyContent({side, fieldRegistry}: CountBodyProps) {
       {type !== 'recount' && side === 'returnedQuantities' && <ReturnSummary type={type} />}
       <DenominationGrid
         side={side}
-        isLimited={payingContainer !== null}
+        isLimitedToHoldings={payingContainer !== null}
         fieldRegistry={fieldRegistry}
       />
     </KeyboardAwareScrollView>

@@ -23,7 +23,9 @@ export function CountEditor() {
   const fieldFocus = useFieldFocus(records.denominations);
   const isFirstStep = side === 'quantities';
 
-  useEffect(() => editDraft(refreshSuggestion), [editDraft, records, type]);
+  useEffect(() => {
+    editDraft(refreshSuggestion);
+  }, [editDraft, records, type]);
 
   function changeSide(nextSide: DraftSide) {
     fieldFocus.finishEditing();

@@ -40,7 +40,7 @@ export function CountFooter({side, fieldFocus, onSideChange}: CountFooterProps) 
 
   const blocker = findSaveBlocker(draft, records);
   const summary = getFooterSummary({draft, side, blocker, records, t, formatter});
-  const hasCash = hasEnteredQuantities(draft);
+  const hasQuantities = hasEnteredQuantities(draft);
   const isMovementStep = side === 'quantities' && isMovementType(draft.type);
   const isEditing = fieldFocus.focusedFieldId !== null;
   const openSecondStep = () => onSideChange('returnedQuantities');
@@ -59,7 +59,7 @@ export function CountFooter({side, fieldFocus, onSideChange}: CountFooterProps) 
             <FooterChips
               draft={draft}
               onEditNote={() => fieldFocus.registry.focusField(NOTE_FIELD_ID)}
-              onOpenChange={isMovementStep && hasCash ? openSecondStep : undefined}
+              onOpenChange={isMovementStep && hasQuantities ? openSecondStep : undefined}
             />
             <View style={[styles.main, !isStacked && styles.sideBySide]}>
               <View style={!isStacked && styles.amount}>
@@ -71,7 +71,7 @@ export function CountFooter({side, fieldFocus, onSideChange}: CountFooterProps) 
                   <Button
                     variant="accent"
                     label={t('common.continue')}
-                    disabled={!hasCash}
+                    disabled={!hasQuantities}
                     onPress={openSecondStep}
                   />
                 ) : (

@@ -17,12 +17,15 @@ const BLANK_HEADING = '\u00a0';
 
 interface DenominationGridProps {
   side: DraftSide;
-  /** Whether the grid lists only what a container holds. */
-  isLimited: boolean;
+  isLimitedToHoldings: boolean;
   fieldRegistry: FieldRegistry;
 }
 
-export function DenominationGrid({side, isLimited, fieldRegistry}: DenominationGridProps) {
+export function DenominationGrid({
+  side,
+  isLimitedToHoldings,
+  fieldRegistry,
+}: DenominationGridProps) {
   const {t} = useTranslation();
   const isStacked = useIsLargeText();
   const [includesHidden, setIncludesHidden] = useState(false);
@@ -58,7 +61,7 @@ export function DenominationGrid({side, isLimited, fieldRegistry}: DenominationG
               fieldRegistry={fieldRegistry}
             />
           ))}
-          {column === linksColumn && !isLimited && (
+          {column === linksColumn && !isLimitedToHoldings && (
             <GridLinks
               hasHidden={includesHidden || denominations.length < maxCellCount}
               includesHidden={includesHidden}

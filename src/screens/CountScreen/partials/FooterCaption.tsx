@@ -15,7 +15,7 @@ import {MAX_FONT_SCALE} from '@theme';
 import {useCountContext, useEditDraft} from '../CountContext';
 import type {FooterSummary} from '../footerSummary';
 import {useOpenRecount} from '../useOpenRecount';
-import {TargetSheet} from './ContainerSheets';
+import {SourceSheet, TargetSheet} from './ContainerSheets';
 
 const ACTION_HIT_SLOP = {top: 8, bottom: 18, left: 12, right: 12};
 
@@ -25,18 +25,23 @@ interface FooterCaptionProps {
   blocker: SaveBlocker | null;
 }
 
-/** The line under the running amount. When Save is blocked, it says why and offers a way on. */
+/** The line under the running amount. It names a save blocker and the action that resolves it. */
 export function FooterCaption({draft, summary, blocker}: FooterCaptionProps) {
   const {t} = useTranslation();
   const {formatAmount} = useFormatter();
   const {records, containers} = useCountContext();
   const editDraft = useEditDraft();
   const openRecount = useOpenRecount();
-  const [isPickingTarget, setIsPickingTarget] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'source' | 'target' | null>(null);
 
   function getAction(): {label: string; onPress(): void} | null {
     if (blocker === null) {
       return null;
+    }
+    const needsOtherContainer =
+      blocker.reason === 'containerDeleted' || blocker.reason === 'currencyMismatch';
+    if (needsOtherContainer && containers.some(({id}) => id !== draft.containerId)) {
+      return {label: t('count.picker.chooseAnother'), onPress: () => setOpenSheet('source')};
     }
     if (blocker.reason === 'insufficientHolding') {
       return {
@@ -45,7 +50,7 @@ export function FooterCaption({draft, summary, blocker}: FooterCaptionProps) {
       };
     }
     if (blocker.reason === 'targetMissing' && listTransferTargets(draft, containers).length > 0) {
-      return {label: t('count.picker.choose'), onPress: () => setIsPickingTarget(true)};
+      return {label: t('count.picker.choose'), onPress: () => setOpenSheet('target')};
     }
     const {netMinor} = getDraftTotals(draft, records);
     if ('differenceMinor' in blocker && draft.fixedAmountMinor !== null && netMinor > 0) {
@@ -79,7 +84,8 @@ export function FooterCaption({draft, summary, blocker}: FooterCaptionProps) {
           </AppText>
         </Touchable>
       )}
-      {isPickingTarget && <TargetSheet onClose={() => setIsPickingTarget(false)} />}
+      {openSheet === 'source' && <SourceSheet onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'target' && <TargetSheet onClose={() => setOpenSheet(null)} />}
     </View>
   );
 }

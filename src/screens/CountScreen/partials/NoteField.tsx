@@ -37,7 +37,6 @@ export function NoteField({note, onFocus, onBlur}: NoteFieldProps) {
         aria-label={t('count.note.label')}
         keyboardAppearance={colorScheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
-        maxLength={MAX_NOTE_LENGTH}
         placeholder={t('count.note.add')}
         placeholderTextColor={colors.onPrimarySecondary}
         selectionColor={colors.onPrimarySecondary}
@@ -50,7 +49,7 @@ export function NoteField({note, onFocus, onBlur}: NoteFieldProps) {
       {note.length >= MIN_COUNTER_LENGTH && (
         <AppText
           variant="footnote"
-          color={note.length < MAX_NOTE_LENGTH ? 'onPrimarySecondary' : 'onPrimaryWarning'}
+          color={note.length <= MAX_NOTE_LENGTH ? 'onPrimarySecondary' : 'onPrimaryWarning'}
           align="right"
           maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
           {t('count.note.length', {length: note.length, maxLength: MAX_NOTE_LENGTH})}

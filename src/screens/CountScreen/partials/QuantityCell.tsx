@@ -70,33 +70,42 @@ function QuantityCellContent({denomination, side, fieldRegistry}: QuantityCellPr
           icon="minus"
           label={t('count.cell.decrease', labelValues)}
           disabled={quantity === 0}
-          isOnTint={isInvalid}
+          isInvalid={isInvalid}
           onStep={() => cell.changeQuantity(quantity - 1)}
         />
-        <QuantityField
-          ref={input => fieldRegistry.registerInput(id, input)}
-          aria-label={t('count.cell.quantity', labelValues)}
-          accessibilityHint={status?.text}
-          isInvalid={isInvalid}
-          placeholder={cell.placeholder}
-          value={cell.text}
-          onChangeText={cell.changeText}
-          onFocus={() => {
-            setIsFocused(true);
-            fieldRegistry.handleFocus(id);
-          }}
-          onBlur={() => {
-            setIsFocused(false);
-            cell.discardRejectedText();
-            fieldRegistry.handleBlur(id);
-          }}
-        />
+        {/* On Android, a swipe that starts on the input itself does not scroll the grid. */}
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={[styles.field, !isFocused && styles.unfocusedField]}
+          onPress={() => fieldRegistry.focusField(id)}>
+          <QuantityField
+            ref={input => fieldRegistry.registerInput(id, input)}
+            aria-label={t('count.cell.quantity', labelValues)}
+            accessibilityHint={status?.text}
+            isInvalid={isInvalid}
+            placeholder={cell.placeholder}
+            // Android also selects on the next layout, which the first typed digit can cause.
+            selectTextOnFocus={!isFocused}
+            value={cell.text}
+            onChangeText={cell.changeText}
+            onFocus={() => {
+              setIsFocused(true);
+              fieldRegistry.handleFocus(id);
+            }}
+            onBlur={() => {
+              setIsFocused(false);
+              cell.discardRejectedText();
+              fieldRegistry.handleBlur(id);
+            }}
+          />
+        </Pressable>
         <StepperButton
           icon="plus"
           label={t('count.cell.increase', labelValues)}
           disabled={!cell.canIncrease}
           isRepeatBlocked={cell.isAtAvailableCount}
-          isOnTint={isInvalid}
+          isInvalid={isInvalid}
           onStep={() => cell.changeQuantity(quantity + 1)}
         />
       </View>
@@ -132,4 +141,6 @@ const useStyles = createStylesHook(colors => ({
   status: {flex: 1, minWidth: 68, lineHeight: 14},
   subtotal: {flexGrow: 1},
   stepper: {flexDirection: 'row'},
+  field: {flex: 1, flexDirection: 'row'},
+  unfocusedField: {pointerEvents: 'box-only'},
 }));

@@ -22,7 +22,6 @@ export function QuantityField({value, placeholder, isInvalid, ...inputProps}: Qu
   const styles = useStyles();
   return (
     <TextInput
-      selectTextOnFocus
       inputMode="numeric"
       autoComplete="off"
       keyboardAppearance={colorScheme}

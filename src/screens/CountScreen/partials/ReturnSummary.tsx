@@ -24,19 +24,23 @@ export function ReturnSummary({type}: {type: Exclude<TransactionType, 'recount'>
 
   return (
     <Card style={styles.card}>
-      {(type === 'exchange' ? EXCHANGE_COLUMNS : CHANGE_COLUMNS).map(column => (
-        <View key={column} accessible style={styles.column}>
-          <AppText variant="caption" color="textSecondary">
-            {t(`count.change.summary.${type}.${column}`)}
-          </AppText>
-          <Amount isAlwaysVisible amountMinor={amounts[column]} currencyCode={currencyCode} />
-        </View>
-      ))}
+      {/* Yoga ignores a row's own padding when it wraps children with a percentage width. */}
+      <View style={styles.row}>
+        {(type === 'exchange' ? EXCHANGE_COLUMNS : CHANGE_COLUMNS).map(column => (
+          <View key={column} accessible style={styles.column}>
+            <AppText variant="caption" color="textSecondary">
+              {t(`count.change.summary.${type}.${column}`)}
+            </AppText>
+            <Amount isAlwaysVisible amountMinor={amounts[column]} currencyCode={currencyCode} />
+          </View>
+        ))}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap, paddingVertical: 11},
+  card: {paddingVertical: 11},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap},
   column: {flexGrow: 1, minWidth: '28%'},
 });

@@ -2,12 +2,13 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@components/atoms/Button';
-import {findLaterRecount, type LaterRecount} from '@domain/count/countRecords';
+import {findLaterRecount, isOutdatedRecount, type LaterRecount} from '@domain/count/countRecords';
 import type {Draft} from '@domain/count/draft';
 
 import {useCountContext} from '../CountContext';
 import {useSaveDraft} from '../useSaveDraft';
 import {LaterRecountDialog} from './LaterRecountDialog';
+import {OutdatedRecountDialog} from './OutdatedRecountDialog';
 
 interface SaveButtonProps {
   draft: Draft;
@@ -20,13 +21,16 @@ export function SaveButton({draft, disabled, onSaved}: SaveButtonProps) {
   const {records} = useCountContext();
   const {saveDraft, isSaving} = useSaveDraft(draft, onSaved);
   const [laterRecount, setLaterRecount] = useState<LaterRecount | null>(null);
+  const [isOutdatedDialogOpen, setIsOutdatedDialogOpen] = useState(false);
 
   async function handlePress() {
     const recount = findLaterRecount(draft, records);
-    if (recount === null) {
-      await saveDraft();
-    } else {
+    if (isOutdatedRecount(draft, records)) {
+      setIsOutdatedDialogOpen(true);
+    } else if (recount) {
       setLaterRecount(recount);
+    } else {
+      await saveDraft();
     }
   }
 
@@ -39,6 +43,9 @@ export function SaveButton({draft, disabled, onSaved}: SaveButtonProps) {
         isBusy={isSaving}
         onPress={handlePress}
       />
+      {isOutdatedDialogOpen && (
+        <OutdatedRecountDialog onClose={() => setIsOutdatedDialogOpen(false)} />
+      )}
       {laterRecount && (
         <LaterRecountDialog
           recount={laterRecount}

@@ -15,7 +15,7 @@ interface StepperButtonProps {
   disabled: boolean;
   /** Ends the repetition of a held button. A new press still steps. */
   isRepeatBlocked?: boolean;
-  isOnTint: boolean;
+  isInvalid: boolean;
   onStep(): void;
 }
 
@@ -25,7 +25,7 @@ export function StepperButton({
   label,
   disabled,
   isRepeatBlocked = false,
-  isOnTint,
+  isInvalid,
   onStep,
 }: StepperButtonProps) {
   const styles = useStyles();
@@ -50,7 +50,7 @@ export function StepperButton({
       disabled={disabled}
       delayLongPress={HOLD_DELAY_MS}
       hitSlop={(SIZES.touchTarget - STEPPER_HEIGHT) / 2}
-      style={[styles.button, isOnTint && styles.onTint]}
+      style={[styles.button, isInvalid && styles.invalid]}
       onPress={onStep}
       onLongPress={() => {
         onStep();
@@ -72,5 +72,5 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: 11,
     backgroundColor: colors.surfaceMuted,
   },
-  onTint: {backgroundColor: colors.surface},
+  invalid: {backgroundColor: colors.surface},
 }));

@@ -12,6 +12,7 @@ import {useUndoConfirmation} from '@hooks/useUndoConfirmation';
 import {getContainerName} from '@i18n/transactionText';
 
 import {getRepeatParams, getReverseParams} from '../countParams';
+import {ReverseButton} from './ReverseButton';
 
 interface TransactionActionsProps {
   transaction: TransactionDetail;
@@ -43,13 +44,7 @@ export function TransactionActions({transaction, containers}: TransactionActions
         </AppText>
       )}
       <ButtonRow>
-        {reverseParams && (
-          <Button
-            variant="surface"
-            label={t('history.detail.reverse')}
-            onPress={() => navigation.navigate('Count', reverseParams)}
-          />
-        )}
+        {reverseParams && <ReverseButton transaction={transaction} countParams={reverseParams} />}
         {repeatParams && (
           <Button
             variant="surface"
