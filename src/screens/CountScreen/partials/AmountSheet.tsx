@@ -7,6 +7,7 @@ import {Button} from '@components/atoms/Button';
 import {SegmentedControl} from '@components/atoms/SegmentedControl';
 import {TextButton} from '@components/atoms/TextButton';
 import {BottomSheet} from '@components/organisms/BottomSheet';
+import {useAnnouncement} from '@components/useAnnouncement';
 import {applyFixedAmount, applyRemainingAmount, clearFixedAmount} from '@domain/count/amountEntry';
 import {getHeldTotalMinor} from '@domain/count/countRecords';
 import type {Draft} from '@domain/count/draft';
@@ -27,10 +28,11 @@ export function AmountSheet({draft, onClose}: {draft: Draft; onClose(): void}) {
   const editDraft = useEditDraft();
   const {type, currencyCode, fixedAmountMinor} = draft;
   const [mode, setMode] = useState<AmountMode>('fixed');
-  const [text, setText] = useState(
-    fixedAmountMinor === null ? '' : formatAmountInput(fixedAmountMinor, currencyCode, locale),
-  );
+  const initialText =
+    fixedAmountMinor === null ? '' : formatAmountInput(fixedAmountMinor, currencyCode, locale);
+  const [text, setText] = useState(initialText);
   const [errorMessage, setErrorMessage] = useState<string>();
+  useAnnouncement(errorMessage);
   const heldAmount = formatAmount(getHeldTotalMinor(records.container, currencyCode), currencyCode);
 
   function commitDraft(nextDraft: Draft) {
@@ -68,8 +70,8 @@ export function AmountSheet({draft, onClose}: {draft: Draft; onClose(): void}) {
         )}
         <View style={styles.field}>
           <HeroAmountField
-            autoFocus
-            selectTextOnFocus
+            // Android also selects on the next layout, which the first typed digit causes.
+            selectTextOnFocus={text === initialText}
             aria-label={t('count.amount.label')}
             currencyCode={currencyCode}
             value={text}
@@ -83,13 +85,7 @@ export function AmountSheet({draft, onClose}: {draft: Draft; onClose(): void}) {
             {t('count.holds', {name: records.container.name, amount: heldAmount})}
           </AppText>
           {errorMessage !== undefined && (
-            <AppText
-              role="alert"
-              aria-live="polite"
-              variant="label"
-              weight="medium"
-              color="negative"
-              align="center">
+            <AppText role="alert" variant="label" weight="medium" color="negative" align="center">
               {errorMessage}
             </AppText>
           )}

@@ -1,7 +1,8 @@
-import {useContext, useRef} from 'react';
+import {useContext} from 'react';
 import {Pressable, TextInput, type TextInputProps, useWindowDimensions} from 'react-native';
 
 import {AppText} from '@components/atoms/AppText';
+import {useOverlayAutoFocus} from '@components/useOverlayAutoFocus';
 import {getNarrowSymbol} from '@domain/money/formatMoney';
 import {createStylesHook, FONTS, ThemeContext, useColors} from '@theme';
 
@@ -28,7 +29,7 @@ export function HeroAmountField({currencyCode, value, ...inputProps}: HeroAmount
   const colorScheme = useContext(ThemeContext);
   const colors = useColors();
   const styles = useStyles();
-  const inputRef = useRef<TextInput>(null);
+  const inputRef = useOverlayAutoFocus();
   const maxWidth = useWindowDimensions().width * MAX_WIDTH_FRACTION;
 
   const symbol = getNarrowSymbol(currencyCode);

@@ -5,6 +5,7 @@ import {Pressable, View} from 'react-native';
 import {Amount} from '@components/atoms/Amount';
 import {AppText} from '@components/atoms/AppText';
 import {DenominationBadge} from '@components/atoms/DenominationBadge';
+import {useAnnouncement} from '@components/useAnnouncement';
 import type {DraftSide} from '@domain/count/draft';
 import type {Denomination} from '@domain/ledger/denomination';
 import {useFormatter} from '@i18n/FormatterContext';
@@ -33,6 +34,7 @@ function QuantityCellContent({denomination, side, fieldRegistry}: QuantityCellPr
   const cell = useQuantityCell(side, id);
   const {quantity, status, isInvalid} = cell;
   const subtotalMinor = quantity * valueMinor;
+  useAnnouncement(isInvalid ? status?.text : undefined);
 
   return (
     <View style={[styles.cell, isFocused && styles.focused, isInvalid && styles.invalid]}>
