@@ -13,6 +13,11 @@ import {
 import {createLedgerFixture} from '@test/ledgerFixture';
 import {fillField, flushUpdates, pressButton} from '@test/renderApp';
 
+// The Jest preset resolves iOS modules, whose BackHandler does nothing.
+jest.mock('react-native/Libraries/Utilities/BackHandler', () =>
+  jest.requireActual('react-native/Libraries/Utilities/BackHandler.android'),
+);
+
 async function renderRemoval() {
   const {platform} = await createLedgerFixture({counts: COUNTS_OF_61_USD});
   await renderCount(platform, 'Remove');
