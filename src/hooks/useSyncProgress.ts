@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 
-import {formatNumber} from '@domain/money/formatMoney';
 import {useFormatter} from '@i18n/FormatterContext';
 import {useAppSelector} from '@store/hooks';
 
@@ -10,7 +9,7 @@ const MIN_VISIBLE_RECORD_COUNT = 500;
 /** Null unless a large sync or join is running. `fraction` is null while the total is unknown. */
 export function useSyncProgress() {
   const {t} = useTranslation();
-  const {locale} = useFormatter();
+  const {formatNumber} = useFormatter();
   const progress = useAppSelector(state => state.sync.progress);
   if (progress === null) {
     return null;
@@ -23,8 +22,8 @@ export function useSyncProgress() {
   return {
     fraction: totalCount === null ? null : completedCount / totalCount,
     label: t(`sync.progress.${phase}`, {
-      completed: formatNumber(completedCount, locale),
-      total: formatNumber(totalCount ?? 0, locale),
+      completed: formatNumber(completedCount),
+      total: formatNumber(totalCount ?? 0),
     }),
   };
 }

@@ -46,6 +46,13 @@ export function createMoneyFormatter(t: TFunction, locale: string, areAmountsHid
     describeCount: (count: number) =>
       isMasked() ? t('common.countHidden') : formatNumber(count, locale),
 
+    /** A number of records, which "Hide amounts" does not mask. */
+    formatNumber: (value: number) => formatNumber(value, locale),
+
+    /** For example "1,200 entries". */
+    formatRecordCount: (recordType: 'container' | 'entry', count: number) =>
+      t(`common.${recordType}Count`, {count, formattedCount: formatNumber(count, locale)}),
+
     formatPercent: (fraction: number) =>
       isMasked() ? COUNT_MASK : formatNumber(fraction, locale, {style: 'percent'}),
 

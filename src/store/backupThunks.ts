@@ -1,11 +1,11 @@
 import type {
   BackupContents,
-  BackupDestination,
   ExportedBackup,
   ImportTarget,
   PickedBackup,
 } from '@domain/backup/backup';
 import type {ProgressListener} from '@domain/backup/progress';
+import type {FileDestination} from '@domain/fileDestination';
 
 import type {AppThunk} from './createStore';
 import {resetAppState} from './resetAppState';
@@ -22,7 +22,7 @@ export function createBackup(
 
 export function sendBackup(
   backup: ExportedBackup,
-  destination: BackupDestination,
+  destination: FileDestination,
 ): AppThunk<Promise<boolean>> {
   return (_dispatch, _getState, {backupExportService}) =>
     backupExportService.sendBackup(backup, destination);

@@ -39,7 +39,7 @@ it('acceptance 10: an exported backup restores deleted containers exactly', asyn
   await renderApp(platform);
   await openExport();
   await submitNewPassphrase();
-  await pressButton('Save to files');
+  await pressButton('Save file');
   await pressControl('tab', 'Containers');
   await deleteContainer('Safe');
   await deleteContainer('Envelope');

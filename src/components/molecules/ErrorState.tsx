@@ -19,10 +19,10 @@ function NotFoundState({error}: {error: unknown}) {
   return (
     <EmptyState
       illustration={<IconTile icon="trash-can-outline" tint="amber" size={76} />}
-      title={t('history.notFound.title')}
+      title={t('common.notFound.title')}
       message={translateError(error, t)}>
       <Button
-        label={t('history.notFound.action')}
+        label={t('common.notFound.action')}
         onPress={() => navigation.dispatch(StackActions.popTo('Tabs', {screen: 'Containers'}))}
       />
     </EmptyState>

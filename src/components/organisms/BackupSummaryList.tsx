@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {BackupSummary} from '@domain/backup/backup';
-import {formatNumber} from '@domain/money/formatMoney';
 import {useFormatter} from '@i18n/FormatterContext';
 import {useIsLargeText} from '@theme';
 
@@ -20,14 +19,14 @@ const ROWS = [
 /** These are numbers of records, not of cash, so "Hide amounts" does not mask them. */
 export function BackupSummaryList({summary}: {summary: BackupSummary}) {
   const {t} = useTranslation();
-  const {locale} = useFormatter();
+  const {formatNumber} = useFormatter();
   const isLargeText = useIsLargeText();
   return (
     <Section title={t('backup.summary.title')}>
       <ListCard>
         {ROWS.map(({field, icon, tint}) => {
           const title = t(`backup.summary.${field}`);
-          const value = formatNumber(summary[field], locale);
+          const value = formatNumber(summary[field]);
           return (
             <View key={field} accessible role="group" aria-label={`${title}, ${value}`}>
               <ListRow

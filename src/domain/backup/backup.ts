@@ -48,8 +48,6 @@ export interface ExportedBackup {
   summary: BackupSummary;
 }
 
-export type BackupDestination = 'files' | 'shareSheet';
-
 /** The records that an import would replace. */
 export type ImportTarget =
   {kind: 'empty' | 'synced' | 'unreadable'} | ({kind: 'local'} & RecordCounts);

@@ -1,3 +1,4 @@
+import type {FileDestination} from '../fileDestination';
 import type {FaceValue} from '../ledger/denomination';
 import type {TransactionType} from '../ledger/transaction';
 import type {HistoryFilter} from './history';
@@ -32,7 +33,7 @@ export interface CsvExportRequest {
   /** Decides the delimiter and the decimal separator. */
   locale: string;
   labels: CsvLabels;
-  destination: 'share' | 'save';
+  destination: FileDestination;
   signal: AbortSignal;
   onProgress(exportedCount: number): void;
   /** Awaited before the system's share sheet or save dialog opens. */

@@ -107,3 +107,11 @@ export function isValidTotal(type: TransactionType, totalMinor: number): boolean
 export function hasRequiredLines({type, lines}: Pick<TransactionWithLines, 'type' | 'lines'>) {
   return lines.length > 0 || type === 'recount';
 }
+
+/** `difference` is the counted value minus the recorded one. */
+export function getRecountOutcome(difference: number): 'matches' | 'over' | 'short' {
+  if (difference === 0) {
+    return 'matches';
+  }
+  return difference > 0 ? 'over' : 'short';
+}

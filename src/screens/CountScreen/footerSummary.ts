@@ -2,9 +2,10 @@ import {getHeldTotalMinor} from '@domain/count/countRecords';
 import type {Draft, DraftSide, MovementType} from '@domain/count/draft';
 import {getDraftTotals, sumValueMinor} from '@domain/count/draftTotals';
 import type {SaveBlocker} from '@domain/count/saveBlocker';
+import {getRecountOutcome} from '@domain/ledger/transaction';
 import type {ColorName} from '@theme';
 
-import {getRecountOutcome, type TextContext} from './mappers';
+import type {TextContext} from './mappers';
 
 export interface FooterSummary {
   label: string;

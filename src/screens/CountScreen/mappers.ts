@@ -2,7 +2,7 @@ import type {TFunction} from 'i18next';
 
 import type {CountRecords} from '@domain/count/countRecords';
 import type {CellState} from '@domain/count/grid';
-import type {Transaction} from '@domain/ledger/transaction';
+import {getRecountOutcome, type Transaction} from '@domain/ledger/transaction';
 import type {Formatter} from '@i18n/FormatterContext';
 
 export interface TextContext {
@@ -17,13 +17,6 @@ export interface CellStatus {
 }
 
 const RECOUNT_TONES = {matches: 'textSecondary', over: 'positive', short: 'negative'} as const;
-
-export function getRecountOutcome(difference: number): keyof typeof RECOUNT_TONES {
-  if (difference === 0) {
-    return 'matches';
-  }
-  return difference > 0 ? 'over' : 'short';
-}
 
 /** Null where the cell shows its subtotal instead. */
 export function getCellStatus(

@@ -9,9 +9,9 @@ export function CrashScreen({onRetry}: {onRetry(): void}) {
     <MessageScreen
       icon="alert-circle-outline"
       tint="red"
-      title={t('lock.crash.title')}
-      message={t('lock.crash.message')}>
-      <Button label={t('lock.crash.retry')} onPress={() => onRetry()} />
+      title={t('recovery.crash.title')}
+      message={t('recovery.crash.message')}>
+      <Button label={t('recovery.crash.retry')} onPress={() => onRetry()} />
     </MessageScreen>
   );
 }

@@ -68,7 +68,7 @@ it('shows the export in Settings once the file is saved', async () => {
   await renderExport();
   await submitNewPassphrase();
 
-  await pressButton('Save to files');
+  await pressButton('Save file');
 
   expect(await screen.findByText('Last exported Jan 8')).toBeOnTheScreen();
 });
@@ -78,7 +78,7 @@ it('records no export when the user cancels saving and leaves', async () => {
   fileAccess.saveFile = async () => false;
   await submitNewPassphrase();
 
-  await pressButton('Save to files');
+  await pressButton('Save file');
   await pressButton('Back');
   await pressButton('Leave');
 
@@ -101,7 +101,7 @@ it('explains a failed save', async () => {
   fileAccess.saveFile = () => Promise.reject(new Error('ENOSPC'));
   await submitNewPassphrase();
 
-  await pressButton('Save to files');
+  await pressButton('Save file');
 
   expect(await screen.findByText(/^The backup couldn’t be saved/)).toBeOnTheScreen();
 });

@@ -3,7 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import {showErrorToast, showSuccessToast} from '@components/organisms/ToastHost';
 import {toErrorPayload} from '@domain/AppError';
-import type {BackupDestination, ExportedBackup} from '@domain/backup/backup';
+import type {ExportedBackup} from '@domain/backup/backup';
+import type {FileDestination} from '@domain/fileDestination';
 import {useUpdateSettings} from '@hooks/useSettings';
 import {translateError} from '@i18n/translateError';
 import {sendBackup} from '@store/backupThunks';
@@ -13,7 +14,7 @@ export function useSendBackup(backup: ExportedBackup, onSent: () => void) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const updateSettings = useUpdateSettings();
-  const [pendingDestination, setPendingDestination] = useState<BackupDestination | null>(null);
+  const [pendingDestination, setPendingDestination] = useState<FileDestination | null>(null);
   const [isShareUnconfirmed, setIsShareUnconfirmed] = useState(false);
 
   async function completeExport() {
@@ -22,13 +23,13 @@ export function useSendBackup(backup: ExportedBackup, onSent: () => void) {
     onSent();
   }
 
-  async function sendFile(destination: BackupDestination) {
+  async function sendFile(destination: FileDestination) {
     setPendingDestination(destination);
     try {
       const isConfirmed = await dispatch(sendBackup(backup, destination));
       if (isConfirmed) {
         await completeExport();
-      } else if (destination === 'shareSheet') {
+      } else if (destination === 'share') {
         // Android can report a completed share as cancelled, so only the user knows.
         setIsShareUnconfirmed(true);
       }

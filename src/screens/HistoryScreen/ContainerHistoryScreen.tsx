@@ -21,7 +21,7 @@ export function ContainerHistoryScreen({navigation, route}: ScreenProps<'Contain
   const title = (
     <>
       <AppText role="heading" variant="title">
-        {t('history.title')}
+        {t('common.tabs.History')}
       </AppText>
       <AppText
         variant="caption"

@@ -111,7 +111,7 @@ describe('export', () => {
   });
 
   it.each([
-    ['Share file', 'sharedFiles'],
+    ['Share', 'sharedFiles'],
     ['Save file', 'savedFiles'],
   ])('delivers only the filtered entries through %s', async (buttonName, fileListName) => {
     const {platform} = await renderThreeEntries();
@@ -131,7 +131,7 @@ describe('export', () => {
     await pressButton('Export as CSV');
     suspendStatements(platform, /FROM transaction_lines/);
 
-    fireEvent.press(screen.getByRole('button', {name: 'Share file'}));
+    fireEvent.press(screen.getByRole('button', {name: 'Share'}));
 
     expect(screen.getByText('0 of 3 ready')).toBeOnTheScreen();
   });
@@ -141,7 +141,7 @@ describe('export', () => {
     jest.spyOn(platform.fileAccess, 'shareFile').mockRejectedValue(new Error('ENOSPC'));
 
     await pressButton('Export as CSV');
-    await pressButton('Share file');
+    await pressButton('Share');
 
     expect(screen.getByText(/The file couldn’t be exported/)).toBeOnTheScreen();
   });

@@ -11,7 +11,7 @@ export function HistoryScreen() {
   const history = useHistoryScreen(null);
   return (
     <TabScreen
-      title={t('history.title')}
+      title={t('common.tabs.History')}
       actions={<HistoryActions history={history} backgroundColor="surface" />}>
       <HistoryContent history={history} bottomPadding={TAB_CONTENT_BOTTOM_PADDING} />
     </TabScreen>

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {waitForOverlayDismissal} from '@components/organisms/ModalOverlay';
 import {showErrorToast, showSuccessToast} from '@components/organisms/ToastHost';
+import type {FileDestination} from '@domain/fileDestination';
 import type {CsvExportRequest} from '@domain/history/csvExport';
 import type {HistoryFilter} from '@domain/history/history';
 import {useFormatter} from '@i18n/FormatterContext';
@@ -21,7 +22,7 @@ export function useCsvExport(filter: HistoryFilter, closeSheet: () => void) {
 
   useEffect(() => () => abortControllerRef.current?.abort(), []);
 
-  async function startExport(destination: CsvExportRequest['destination']) {
+  async function startExport(destination: FileDestination) {
     abortControllerRef.current = new AbortController();
     const request: CsvExportRequest = {
       filter,

@@ -25,10 +25,10 @@ function EraseRecordsDialog({reason, onClose}: {reason: EraseReason; onClose(): 
   return (
     <TypedConfirmDialog
       icon="trash-can-outline"
-      title={t('lock.erase.title')}
-      message={t(`lock.erase.${reason}.message`)}
-      confirmationWord={t('lock.erase.confirmationWord')}
-      confirmLabel={t('lock.erase.confirm')}
+      title={t('recovery.erase.title')}
+      message={t(`recovery.erase.${reason}.message`)}
+      confirmationWord={t('recovery.erase.confirmationWord')}
+      confirmLabel={t('recovery.erase.confirm')}
       isBusy={isLoading}
       error={error}
       onConfirm={confirmErasure}
@@ -45,7 +45,7 @@ export function EraseRecordsButton({reason, color}: {reason: EraseReason; color:
     <>
       <TextButton
         color={color}
-        label={t(`lock.erase.${reason}.open`)}
+        label={t(`recovery.erase.${reason}.open`)}
         onPress={() => setIsDialogOpen(true)}
       />
       {isDialogOpen && (

@@ -43,11 +43,7 @@ export function RecoveryScreen({error, isRetrying, onRetry}: RecoveryScreenProps
   const retryControls = (
     <>
       {hasRetried && !isRetrying && (
-        <Notice
-          tone="negative"
-          icon="alert-circle-outline"
-          message={t('lock.recovery.retryFailed')}
-        />
+        <Notice tone="negative" icon="alert-circle-outline" message={t('recovery.retryFailed')} />
       )}
       <Button label={t('common.retry')} isBusy={isRetrying} onPress={retryOpening} />
     </>
@@ -57,8 +53,8 @@ export function RecoveryScreen({error, isRetrying, onRetry}: RecoveryScreenProps
       <MessageScreen
         icon={error.code === 'newerDatabase' ? 'cellphone-arrow-down' : 'harddisk'}
         tint="indigo"
-        title={t(`lock.recovery.${error.code}.title`)}
-        message={t(`lock.recovery.${error.code}.message`)}>
+        title={t(`recovery.${error.code}.title`)}
+        message={t(`recovery.${error.code}.message`)}>
         {retryControls}
       </MessageScreen>
     );
@@ -67,13 +63,13 @@ export function RecoveryScreen({error, isRetrying, onRetry}: RecoveryScreenProps
     <MessageScreen
       icon="database-alert-outline"
       tint="amber"
-      title={t('lock.recovery.recordsUnreadable.title')}
-      message={t('lock.recovery.recordsUnreadable.message')}>
+      title={t('recovery.recordsUnreadable.title')}
+      message={t('recovery.recordsUnreadable.message')}>
       {retryControls}
       <Button
         variant="surface"
         icon="tray-arrow-down"
-        label={t('lock.recovery.importBackup')}
+        label={t('backup.import.title')}
         disabled={isRetrying}
         onPress={() => setIsImportOpen(true)}
       />

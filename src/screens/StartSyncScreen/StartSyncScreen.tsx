@@ -45,7 +45,7 @@ export function StartSyncScreen({navigation}: ScreenProps<'StartSync'>) {
         />
         <SecretField
           label={t('sync.form.syncKey')}
-          hint={t('sync.start.syncKeyHint')}
+          hint={t('common.secretHint')}
           autoComplete="new-password"
           returnKeyType="next"
           submitBehavior="submit"

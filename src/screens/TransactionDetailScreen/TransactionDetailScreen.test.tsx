@@ -53,7 +53,7 @@ it.each([
   {
     title: 'Bill broken',
     buildInput: safe => buildExchange(safe, ONE_20_USD_BILL, {[USD_10_BILL.id]: 2}),
-    headline: 'Swapped',
+    headline: 'Bill broken',
     amount: '$20.00',
     rows: ['$20 bills, quantity 1, $20.00', '$10 bills, quantity 2, $20.00'],
   },

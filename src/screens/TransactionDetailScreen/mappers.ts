@@ -4,18 +4,13 @@ import {filterLines, getBreakdownSections, sumSubtotals} from '@domain/history/b
 import type {TransactionDetail} from '@domain/history/history';
 import {getSignedAmount, type SignedAmount} from '@domain/history/signedAmount';
 import type {ContainerSummary} from '@domain/ledger/container';
+import {getRecountOutcome} from '@domain/ledger/transaction';
 import type {CountSheet} from '@i18n/formatCountSheet';
 import type {Formatter} from '@i18n/FormatterContext';
 import {getEndpointNames} from '@i18n/transactionText';
 
 export function getHeadline({type, totalMinor}: TransactionDetail, t: TFunction): string {
-  if (type !== 'recount') {
-    return t(`history.detail.headline.${type}`);
-  }
-  if (totalMinor === 0) {
-    return t('history.detail.headline.matched');
-  }
-  return t(totalMinor > 0 ? 'history.detail.headline.over' : 'history.detail.headline.short');
+  return t(`history.detail.headline.${type === 'recount' ? getRecountOutcome(totalMinor) : type}`);
 }
 
 /** An exchange shows the value that was exchanged, because its total is always 0. */
@@ -58,7 +53,7 @@ export function toCountSheet(
       formatFullDateTime(transaction.occurredAt),
       undoneAt && `${t('history.undone')}: ${formatFullDateTime(undoneAt)}`,
       ...getContainerFields(transaction, containers, t).map(({label, name}) => `${label}: ${name}`),
-      note && `${t('history.note.title')}: ${note}`,
+      note && `${t('common.note.label')}: ${note}`,
     ].filter(line => line !== null),
     sections: getBreakdownSections(type, lines).map(section => ({
       title: t(`history.breakdown.${section.name}`),

@@ -4,13 +4,10 @@ import type {Database} from '@db/Database';
 import {hasPendingChangeBetween} from '@db/queries/backupQueries';
 import {selectSettings} from '@db/queries/settingsQueries';
 import {getErrorMessage} from '@domain/AppError';
-import {
-  type BackupDestination,
-  type ExportedBackup,
-  getBackupFileName,
-} from '@domain/backup/backup';
+import {type ExportedBackup, getBackupFileName} from '@domain/backup/backup';
 import {BackupWriteError} from '@domain/backup/errors';
 import {createStepListener, type ProgressListener} from '@domain/backup/progress';
+import type {FileDestination} from '@domain/fileDestination';
 import {EPOCH_TIMESTAMP, toTimestamp} from '@domain/timestamps';
 import type {PlatformServices} from '@platform/PlatformServices';
 
@@ -37,11 +34,11 @@ export class BackupExportService {
   }
 
   /** Resolves with true when the system confirms that the file was saved or shared. */
-  async sendBackup(backup: ExportedBackup, destination: BackupDestination): Promise<boolean> {
+  async sendBackup(backup: ExportedBackup, destination: FileDestination): Promise<boolean> {
     const {fileAccess} = this.platform;
     const file = {name: backup.fileName, mimeType: 'application/json', bytes: backup.bytes};
     try {
-      return await (destination === 'files'
+      return await (destination === 'save'
         ? fileAccess.saveFile(file)
         : fileAccess.shareFile(file));
     } catch (error) {

@@ -6,6 +6,7 @@ import currencies from './currencies.json';
 import history from './history.json';
 import insights from './insights.json';
 import lock from './lock.json';
+import recovery from './recovery.json';
 import settings from './settings.json';
 import sync from './sync.json';
 
@@ -18,14 +19,15 @@ export const en = {
   history,
   insights,
   lock,
+  recovery,
   settings,
   sync,
   errors: {
     ...backup.errors,
     ...common.errors,
     ...count.errors,
-    ...history.errors,
     ...lock.errors,
+    ...recovery.errors,
     ...sync.errors,
   },
 };

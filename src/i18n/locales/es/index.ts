@@ -7,6 +7,7 @@ import currencies from './currencies.json';
 import history from './history.json';
 import insights from './insights.json';
 import lock from './lock.json';
+import recovery from './recovery.json';
 import settings from './settings.json';
 import sync from './sync.json';
 
@@ -19,14 +20,15 @@ export const es: typeof en = {
   history,
   insights,
   lock,
+  recovery,
   settings,
   sync,
   errors: {
     ...backup.errors,
     ...common.errors,
     ...count.errors,
-    ...history.errors,
     ...lock.errors,
+    ...recovery.errors,
     ...sync.errors,
   },
 };

@@ -52,7 +52,7 @@ function DeleteContainerDialog({
   return (
     <TypedConfirmDialog
       message={t('containers.delete.message', {amount})}
-      confirmationWord={t('containers.delete.confirmationWord')}
+      confirmationWord={t('common.deleteConfirmationWord')}
       {...dialogProps}
     />
   );

@@ -49,7 +49,7 @@ export function FirstRun() {
             {
               icon: 'cloud-check-outline',
               tint: 'teal',
-              title: t('containers.restore.sync'),
+              title: t('sync.join.title'),
               subtitle: t('containers.restore.syncHint'),
               onPress: () => navigation.navigate('JoinSync'),
             },

@@ -37,7 +37,7 @@ export function FooterChips({
   const now = new Date(clock.getWallTimeMs());
   const notePreview = note.trim().replace(/\s+/g, ' ');
   const notePlaceholder = t(
-    hasIcons && occurredAt === null ? 'count.note.add' : 'count.note.label',
+    hasIcons && occurredAt === null ? 'common.note.add' : 'common.note.label',
   );
 
   function getDateLabel(): string {
@@ -61,7 +61,9 @@ export function FooterChips({
         variant="onPrimary"
         icon={hasIcons ? 'text-short' : undefined}
         label={notePreview || notePlaceholder}
-        aria-label={notePreview ? `${t('count.note.label')}: ${notePreview}` : t('count.note.add')}
+        aria-label={
+          notePreview ? `${t('common.note.label')}: ${notePreview}` : t('common.note.add')
+        }
         style={styles.note}
         onPress={onEditNote}
       />

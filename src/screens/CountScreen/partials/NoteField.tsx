@@ -34,10 +34,10 @@ export function NoteField({note, onFocus, onBlur}: NoteFieldProps) {
       <TextInput
         autoFocus
         multiline
-        aria-label={t('count.note.label')}
+        aria-label={t('common.note.label')}
         keyboardAppearance={colorScheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
-        placeholder={t('count.note.add')}
+        placeholder={t('common.note.add')}
         placeholderTextColor={colors.onPrimarySecondary}
         selectionColor={colors.onPrimarySecondary}
         style={styles.input}
@@ -52,7 +52,7 @@ export function NoteField({note, onFocus, onBlur}: NoteFieldProps) {
           color={note.length <= MAX_NOTE_LENGTH ? 'onPrimarySecondary' : 'onPrimaryWarning'}
           align="right"
           maxFontSizeMultiplier={MAX_FONT_SCALE.compact}>
-          {t('count.note.length', {length: note.length, maxLength: MAX_NOTE_LENGTH})}
+          {t('common.note.length', {length: note.length, maxLength: MAX_NOTE_LENGTH})}
         </AppText>
       )}
     </View>

@@ -41,7 +41,7 @@ export function NewPassphraseStep({control, progress, onNext, onSubmit}: NewPass
       />
       <SecretField
         label={t('backup.passphrase')}
-        hint={t('backup.export.passphraseHint')}
+        hint={t('common.secretHint')}
         autoComplete="new-password"
         editable={isIdle}
         returnKeyType="next"

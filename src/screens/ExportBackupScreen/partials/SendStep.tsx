@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '@components/atoms/Button';
-import {ButtonRow} from '@components/molecules/ButtonRow';
 import {IntroCard} from '@components/molecules/IntroCard';
 import {Notice} from '@components/molecules/Notice';
+import {SendFileButtons} from '@components/molecules/SendFileButtons';
 import {BackupSummaryList} from '@components/organisms/BackupSummaryList';
 import {ScrollContent} from '@components/templates/ScrollContent';
 import type {ExportedBackup} from '@domain/backup/backup';
@@ -19,23 +18,11 @@ export function SendStep({backup, onSent}: {backup: ExportedBackup; onSent(): vo
   return (
     <ScrollContent
       footer={
-        <ButtonRow>
-          <Button
-            variant="surface"
-            icon="tray-arrow-up"
-            label={t('backup.export.share')}
-            isBusy={pendingDestination === 'shareSheet'}
-            disabled={pendingDestination === 'files'}
-            onPress={() => sendFile('shareSheet')}
-          />
-          <Button
-            icon="folder-outline"
-            label={t('backup.export.save')}
-            isBusy={pendingDestination === 'files'}
-            disabled={pendingDestination === 'shareSheet'}
-            onPress={() => sendFile('files')}
-          />
-        </ButtonRow>
+        <SendFileButtons
+          shareVariant="surface"
+          pendingDestination={pendingDestination}
+          onSend={sendFile}
+        />
       }>
       {isShareUnconfirmed && (
         <Notice

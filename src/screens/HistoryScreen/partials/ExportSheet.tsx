@@ -1,15 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '@components/atoms/AppText';
 import {Button} from '@components/atoms/Button';
-import {ProgressBar} from '@components/atoms/ProgressBar';
-import {ButtonRow} from '@components/molecules/ButtonRow';
 import {ListRow} from '@components/molecules/ListRow';
 import {Notice} from '@components/molecules/Notice';
+import {ProgressIndicator} from '@components/molecules/ProgressIndicator';
+import {SendFileButtons} from '@components/molecules/SendFileButtons';
 import {BottomSheet} from '@components/organisms/BottomSheet';
 import {QueryContent} from '@components/templates/QueryContent';
 import {countTransactions, type HistoryFilter} from '@domain/history/history';
+import {useFormatter} from '@i18n/FormatterContext';
 import {useGetFlowTotalsQuery} from '@store/endpoints/historyEndpoints';
 import {SPACING} from '@theme';
 
@@ -23,16 +23,20 @@ interface ExportSheetProps {
 
 export function ExportSheet({filter, isFiltered, onClose}: ExportSheetProps) {
   const {t} = useTranslation();
+  const {formatNumber, formatRecordCount} = useFormatter();
   const totalsQuery = useGetFlowTotalsQuery(filter);
   const {exportState, startExport} = useCsvExport(filter, onClose);
 
   function renderProgress(exportedCount: number, totalCount: number) {
     return (
       <>
-        <ProgressBar label={t('history.export.progress')} fraction={exportedCount / totalCount} />
-        <AppText variant="caption" color="textSecondary" align="center">
-          {t('history.export.progressCount', {exportedCount, totalCount})}
-        </AppText>
+        <ProgressIndicator
+          label={t('history.export.progressCount', {
+            exported: formatNumber(exportedCount),
+            total: formatNumber(totalCount),
+          })}
+          fraction={exportedCount / totalCount}
+        />
         <Button variant="muted" label={t('common.cancel')} onPress={onClose} />
       </>
     );
@@ -44,7 +48,7 @@ export function ExportSheet({filter, isFiltered, onClose}: ExportSheetProps) {
         <ListRow
           icon="file-table-outline"
           tint="green"
-          title={t('history.entryCount', {count: totalCount})}
+          title={formatRecordCount('entry', totalCount)}
           subtitle={t(isFiltered ? 'history.export.filteredEntries' : 'history.export.allEntries')}
         />
         <Notice
@@ -55,14 +59,7 @@ export function ExportSheet({filter, isFiltered, onClose}: ExportSheetProps) {
         {exportState.status === 'running' ? (
           renderProgress(exportState.exportedCount, totalCount)
         ) : (
-          <ButtonRow>
-            <Button
-              variant="muted"
-              label={t('history.export.save')}
-              onPress={() => startExport('save')}
-            />
-            <Button label={t('history.export.share')} onPress={() => startExport('share')} />
-          </ButtonRow>
+          <SendFileButtons shareVariant="muted" onSend={startExport} />
         )}
       </View>
     );

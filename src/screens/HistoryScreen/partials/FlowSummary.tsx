@@ -55,6 +55,7 @@ interface FlowSummaryProps {
 /** In, Out and Net of everything that matches the filter, including pages that are not loaded. */
 export function FlowSummary({query, onClear}: FlowSummaryProps) {
   const {t} = useTranslation();
+  const {formatRecordCount} = useFormatter();
 
   if (query.isError) {
     return (
@@ -77,7 +78,7 @@ export function FlowSummary({query, onClear}: FlowSummaryProps) {
       style={[styles.summary, query.currentData === undefined && query.isFetching && styles.stale]}>
       <View style={styles.header}>
         <AppText accessibilityLiveRegion="polite" variant="overline" color="textSecondary">
-          {t('history.entryCount', {count: countTransactions(query.data)})}
+          {formatRecordCount('entry', countTransactions(query.data))}
         </AppText>
         <TextButton isInline label={t('history.filters.clear')} onPress={onClear} />
       </View>

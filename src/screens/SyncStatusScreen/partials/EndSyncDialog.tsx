@@ -50,7 +50,7 @@ export function EndSyncDialog({action, onEnded, onClose}: EndSyncDialogProps) {
   return (
     <TypedConfirmDialog
       icon="trash-can-outline"
-      confirmationWord={t('containers.delete.confirmationWord')}
+      confirmationWord={t('common.deleteConfirmationWord')}
       {...dialogProps}
     />
   );

@@ -23,8 +23,8 @@ export function NoteSection({note, editor}: {note: string | null; editor: NoteEd
       <TextField
         autoFocus
         multiline
-        label={t('history.note.title')}
-        hint={t('history.note.length', {length: draftNote.length, maxLength: MAX_NOTE_LENGTH})}
+        label={t('common.note.label')}
+        hint={t('common.note.length', {length: draftNote.length, maxLength: MAX_NOTE_LENGTH})}
         errorMessage={editor.errorMessage}
         value={draftNote}
         style={styles.input}
@@ -33,12 +33,12 @@ export function NoteSection({note, editor}: {note: string | null; editor: NoteEd
     );
   }
   return (
-    <Section title={t('history.note.title')}>
+    <Section title={t('common.note.label')}>
       {note === null ? (
         <ListCard>
           <TextButton
             icon="plus"
-            label={t('history.note.add')}
+            label={t('common.note.add')}
             style={styles.addButton}
             onPress={editor.startEditing}
           />
@@ -51,7 +51,7 @@ export function NoteSection({note, editor}: {note: string | null; editor: NoteEd
           <TextButton
             isInline
             label={t('common.edit')}
-            aria-label={t('history.note.edit')}
+            aria-label={t('common.note.edit')}
             onPress={editor.startEditing}
           />
         </Card>

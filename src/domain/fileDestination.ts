@@ -1,0 +1,2 @@
+/** The system's save dialog or its share sheet. */
+export type FileDestination = 'save' | 'share';
