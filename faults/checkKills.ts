@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import {spawn} from 'node:child_process';
+import {randomInt} from 'node:crypto';
 import {once} from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
@@ -10,28 +11,39 @@ import {computeLaunchDigest, recordExpectedStates} from './deviceState';
 import type {ScenarioName} from './scenarios';
 import type {WorkerEvent} from './worker';
 
-/** Sends SIGKILL `killDelayMs` after the first step starts, unless that is null. */
+/**
+ * A delay mostly expires inside a long statement. A call index also reaches the short intervals
+ * between calls. With neither, the worker is not killed.
+ */
+interface KillPoint {
+  delayMs?: number;
+  callIndex?: number;
+}
+
 async function runWorker(
   scenarioName: ScenarioName,
   directoryPath: string,
-  killDelayMs: number | null,
+  {delayMs, callIndex}: KillPoint,
 ) {
   const workerArguments = [path.join(__dirname, 'worker.js'), scenarioName, directoryPath];
+  if (callIndex !== undefined) {
+    workerArguments.push(String(callIndex));
+  }
   const worker = spawn(process.execPath, workerArguments, {stdio: ['ignore', 'pipe', 'inherit']});
-  const eventCounts = {started: 0, statement: 0, acknowledged: 0, finished: 0};
+  const eventCounts = {started: 0, call: 0, acknowledged: 0, finished: 0};
   const eventTimesMs = {...eventCounts};
   readline.createInterface(worker.stdout).on('line', (event: WorkerEvent) => {
     eventCounts[event] += 1;
     eventTimesMs[event] = performance.now();
-    if (event === 'started' && killDelayMs !== null) {
-      setTimeout(() => worker.kill('SIGKILL'), killDelayMs);
+    if (event === 'started' && delayMs !== undefined) {
+      setTimeout(() => worker.kill('SIGKILL'), delayMs);
     }
   });
 
   const [exitCode, signal] = await once(worker, 'close');
   assert(exitCode === 0 || signal === 'SIGKILL', `worker failed with ${exitCode ?? signal}`);
   return {
-    statementCount: eventCounts.statement,
+    callCount: eventCounts.call,
     acknowledgedCount: eventCounts.acknowledged,
     /** Null when the kill interrupted the steps. */
     durationMs: eventCounts.finished > 0 ? eventTimesMs.finished - eventTimesMs.started : null,
@@ -44,27 +56,31 @@ async function runWorker(
  */
 export async function checkKills(scenarioName: ScenarioName, killCount: number) {
   const {templatePath, digests} = await recordExpectedStates(scenarioName);
-  const calibration = await runWorker(scenarioName, createTemporaryDirectory(templatePath), null);
+  const calibration = await runWorker(scenarioName, createTemporaryDirectory(templatePath), {});
   let maxDelayMs = calibration.durationMs ?? 0;
-  const kills: {statementCount: number; isCommitted: boolean}[] = [];
+  const kills: {callCount: number; isCommitted: boolean}[] = [];
 
   while (kills.length < killCount) {
+    const killPoint =
+      kills.length % 2 === 0
+        ? {delayMs: Math.random() * maxDelayMs}
+        : {callIndex: randomInt(1, calibration.callCount)};
     const directoryPath = createTemporaryDirectory(templatePath);
-    const {statementCount, acknowledgedCount, durationMs} = await runWorker(
+    const {callCount, acknowledgedCount, durationMs} = await runWorker(
       scenarioName,
       directoryPath,
-      Math.random() * maxDelayMs,
+      killPoint,
     );
     const digest = await computeLaunchDigest(directoryPath);
     const isCommitted = digest === digests[acknowledgedCount + 1];
     assert(
       isCommitted || digest === digests[acknowledgedCount],
-      `${scenarioName} left an unexpected state at statementCount ${statementCount}, acknowledgedCount ${acknowledgedCount}`,
+      `${scenarioName} left an unexpected state at callCount ${callCount}`,
     );
     fs.rmSync(directoryPath, {recursive: true});
 
     if (durationMs === null) {
-      kills.push({statementCount, isCommitted});
+      kills.push({callCount, isCommitted});
     } else {
       // A kill that arrives after the last step does not count.
       maxDelayMs = durationMs;
@@ -74,8 +90,8 @@ export async function checkKills(scenarioName: ScenarioName, killCount: number) 
   const committedCount = kills.filter(({isCommitted}) => isCommitted).length;
   return {
     Kills: kills.length,
-    Statements: calibration.statementCount,
-    'Distinct statements interrupted': new Set(kills.map(kill => kill.statementCount)).size,
+    'Storage calls': calibration.callCount,
+    'Distinct kill points': new Set(kills.map(kill => kill.callCount)).size,
     'State from before': kills.length - committedCount,
     'State from after': committedCount,
   };

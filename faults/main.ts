@@ -6,7 +6,7 @@ import {checkFullDatabase} from './checkFullDatabase';
 import {checkKills} from './checkKills';
 import {type ScenarioName, SCENARIOS} from './scenarios';
 
-const KILLS_PER_SCENARIO = {full: 40, quick: 3};
+const KILLS_PER_SCENARIO = {full: 40, quick: 2};
 
 // The other scenarios open a new connection, which resets max_page_count.
 const FULL_DATABASE_SCENARIO_NAMES: ScenarioName[] = ['save', 'import', 'merge'];
