@@ -8,7 +8,6 @@ import type {Timestamp} from '../timestamps';
 export const BACKUP_FORMAT = 'cashfold-backup';
 export const BACKUP_FORMAT_VERSION = 1;
 export const MAX_BACKUP_SIZE_BYTES = 200_000_000;
-export const MIN_PASSPHRASE_LENGTH = 8;
 
 export interface EncryptedPayload {
   salt: Uint8Array;

@@ -1,10 +1,9 @@
 import {z} from 'zod';
 
 import type {ErrorPayload} from '../AppError';
+import {areSecretsEqual, isSecretTooShort} from '../secretText';
 import {parseServerUrl} from './serverUrl';
 import {parseSyncCode, type SyncAccountInput} from './syncCode';
-
-const MIN_SYNC_KEY_LENGTH = 8;
 
 export type SetupMode = 'start' | 'join';
 
@@ -29,10 +28,10 @@ export function createSetupFormSchema(mode: SetupMode, isHttpsRequired: boolean)
       addIssue('syncCode', 'syncCodeInvalid');
     }
 
-    const syncKey = fields.syncKey.normalize('NFKC');
-    if (Array.from(syncKey).length < MIN_SYNC_KEY_LENGTH) {
+    const {syncKey, confirmation} = fields;
+    if (isSecretTooShort(syncKey)) {
       addIssue('syncKey', 'syncKeyTooShort');
-    } else if (mode === 'start' && fields.confirmation.normalize('NFKC') !== syncKey) {
+    } else if (mode === 'start' && !areSecretsEqual(syncKey, confirmation)) {
       addIssue('confirmation', 'syncKeyMismatch');
     }
 

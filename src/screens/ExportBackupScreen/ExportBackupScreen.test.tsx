@@ -25,6 +25,7 @@ it('has nothing to export without a container', async () => {
 
 it.each([
   ['1234567', '1234567', 'Use at least 8 characters.'],
+  ['n\u0303'.repeat(4), 'ññññ', 'Use at least 8 characters.'],
   ['12345678', '12345679', 'The two passphrases don’t match.'],
 ])('refuses the passphrase %s confirmed as %s', async (passphrase, confirmation, expected) => {
   await renderExport();

@@ -1,14 +1,14 @@
 import {z} from 'zod';
 
-import {MIN_PASSPHRASE_LENGTH} from '@domain/backup/backup';
+import {areSecretsEqual, isSecretTooShort} from '@domain/secretText';
 
 /** The message of each issue is an error code. */
 export const passphraseFormSchema = z
   .object({
-    passphrase: z.string().min(MIN_PASSPHRASE_LENGTH, 'passphraseTooShort'),
+    passphrase: z.string().refine(text => !isSecretTooShort(text), 'passphraseTooShort'),
     confirmation: z.string(),
   })
-  .refine(({passphrase, confirmation}) => confirmation === passphrase, {
+  .refine(({passphrase, confirmation}) => areSecretsEqual(passphrase, confirmation), {
     path: ['confirmation'],
     message: 'passphraseMismatch',
   });
