@@ -1,10 +1,8 @@
-import {useTranslation} from 'react-i18next';
-
-import {showErrorToast} from '@components/organisms/ToastHost';
 import {DEFAULT_SETTINGS, type Settings} from '@domain/settings';
-import {translateError} from '@i18n/translateError';
 import {useGetSettingsQuery, useUpdateSettingsMutation} from '@store/endpoints/settingsEndpoints';
 import {useOpenDatabaseQuery} from '@store/endpoints/storageEndpoints';
+
+import {useErrorToast} from './useErrorToast';
 
 /** Stays uninitialized until the database is open. */
 export function useSettingsQuery() {
@@ -20,12 +18,12 @@ export function useSettings(): Settings {
 
 /** Returns a function that stores changed settings, and shows a toast when that fails. */
 export function useUpdateSettings() {
-  const {t} = useTranslation();
+  const showError = useErrorToast();
   const [updateSettings] = useUpdateSettingsMutation();
   return async (changes: Partial<Settings>) => {
     const {error} = await updateSettings(changes);
     if (error) {
-      showErrorToast(translateError(error, t));
+      showError(error);
     }
   };
 }

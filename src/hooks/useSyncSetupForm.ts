@@ -1,23 +1,21 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useEffect} from 'react';
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
-import {showErrorToast} from '@components/organisms/ToastHost';
 import {toErrorPayload} from '@domain/AppError';
 import {createSetupFormSchema, findFieldError, type SetupMode} from '@domain/sync/setupForm';
 import type {SyncAccountInput} from '@domain/sync/syncCode';
-import {translateError} from '@i18n/translateError';
 import {usePlatform} from '@platform/PlatformContext';
 import {useAppDispatch} from '@store/hooks';
 import {cancelSyncSetup} from '@store/syncThunks';
 
 import {useDiscardGuard} from './useDiscardGuard';
+import {useErrorToast} from './useErrorToast';
 
 /** The form of the screens that start and join sync. Leaving one cancels its unfinished setup. */
 export function useSyncSetupForm(mode: SetupMode) {
-  const {t} = useTranslation();
+  const showError = useErrorToast();
   const dispatch = useAppDispatch();
   const {defaultSyncServerUrl, isHttpsRequired} = usePlatform().buildSettings;
   const {control, formState, handleSubmit, setError, setFocus} = useForm({
@@ -28,13 +26,13 @@ export function useSyncSetupForm(mode: SetupMode) {
 
   useEffect(() => () => dispatch(cancelSyncSetup()), [dispatch]);
 
-  function showError(error: unknown) {
+  function showSubmitError(error: unknown) {
     const payload = toErrorPayload(error);
     const fieldError = findFieldError(payload);
     if (fieldError !== null) {
       setError(fieldError.fieldName, {message: fieldError.code}, {shouldFocus: true});
     } else if (payload.code !== 'syncCancelled') {
-      showErrorToast(translateError(payload, t));
+      showError(payload);
     }
   }
 
@@ -42,7 +40,7 @@ export function useSyncSetupForm(mode: SetupMode) {
   function createSubmitHandler(submitInput: (input: SyncAccountInput) => Promise<void>) {
     const submitForm = handleSubmit(input => {
       Keyboard.dismiss();
-      return submitInput(input).catch(showError);
+      return submitInput(input).catch(showSubmitError);
     });
     // The keyboard's return key stays enabled during a submission.
     return () => (formState.isSubmitting ? undefined : submitForm());

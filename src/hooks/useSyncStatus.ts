@@ -42,12 +42,15 @@ export function useSyncStatus() {
   const status = getStatus();
   const errorReason =
     error && t(`sync.reasons.${error.code}`, {defaultValue: t('sync.status.error')});
+  const title = status === 'error' && errorReason ? errorReason : t(`sync.status.${status}`);
   return {
     connection,
     status,
     icon: STATUS_ICONS[status],
     /** For example "Up to date", or the reason of an error. */
-    title: status === 'error' && errorReason ? errorReason : t(`sync.status.${status}`),
+    title,
+    /** Like `title`, but an error reads "Not synced · Offline". */
+    summary: status === 'error' ? `${t('sync.notSynced')} · ${title}` : title,
     error,
     errorReason,
     /** For example "today, 9:39 AM". */

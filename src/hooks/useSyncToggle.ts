@@ -1,15 +1,13 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
-import {showErrorToast} from '@components/organisms/ToastHost';
-import {toErrorPayload} from '@domain/AppError';
-import {translateError} from '@i18n/translateError';
 import {useAppDispatch} from '@store/hooks';
 import {setSyncEnabled} from '@store/syncThunks';
 
+import {useErrorToast} from './useErrorToast';
+
 /** Turns sync on or off on a device that has credentials, and shows a toast when that fails. */
 export function useSyncToggle() {
-  const {t} = useTranslation();
+  const showError = useErrorToast();
   const dispatch = useAppDispatch();
   const [isEnabling, setIsEnabling] = useState(false);
 
@@ -18,7 +16,7 @@ export function useSyncToggle() {
     try {
       await dispatch(setSyncEnabled(isEnabled));
     } catch (error) {
-      showErrorToast(translateError(toErrorPayload(error), t));
+      showError(error);
     } finally {
       setIsEnabling(false);
     }

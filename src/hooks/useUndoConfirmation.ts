@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {showSuccessToast} from '@components/organisms/ToastHost';
+import {showSuccessToast} from '@components/toast';
 import type {ContainerSummary} from '@domain/ledger/container';
 import type {Transaction} from '@domain/ledger/transaction';
 import {getEndpointNames} from '@i18n/transactionText';

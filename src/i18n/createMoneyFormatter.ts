@@ -1,5 +1,6 @@
 import type {TFunction} from 'i18next';
 
+import type {CurrencyTotal} from '@domain/ledger/container';
 import type {FaceValue} from '@domain/ledger/denomination';
 import {
   type AmountFormatOptions,
@@ -21,16 +22,25 @@ export function createMoneyFormatter(t: TFunction, locale: string, areAmountsHid
     return areAmountsHidden && options.isAlwaysVisible !== true;
   }
 
+  function formatMaskableAmount(
+    amountMinor: number,
+    currencyCode: string,
+    options?: AmountFormatOptions & MaskOptions,
+  ): string {
+    return isMasked(options)
+      ? AMOUNT_MASK
+      : formatAmount(amountMinor, currencyCode, locale, options);
+  }
+
   return {
     locale,
     areAmountsHidden,
 
-    formatAmount: (
-      amountMinor: number,
-      currencyCode: string,
-      options?: AmountFormatOptions & MaskOptions,
-    ) =>
-      isMasked(options) ? AMOUNT_MASK : formatAmount(amountMinor, currencyCode, locale, options),
+    formatAmount: formatMaskableAmount,
+
+    /** For example "$20.00 + €50.00". */
+    formatTotals: (totals: CurrencyTotal[]) =>
+      totals.map(total => formatMaskableAmount(total.totalMinor, total.currencyCode)).join(' + '),
 
     /** Like `formatAmount`, for accessibility labels: a masked amount becomes words. */
     describeAmount: (amountMinor: number, currencyCode: string, options?: AmountFormatOptions) =>

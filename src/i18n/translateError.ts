@@ -1,5 +1,7 @@
 import type {TFunction} from 'i18next';
 
+import {AppError} from '@domain/AppError';
+
 import {en} from './locales/en';
 
 type TranslatedError = {code: keyof typeof en.errors};
@@ -13,9 +15,10 @@ function hasTranslation(error: unknown): error is TranslatedError {
   );
 }
 
-/** The user's message for an error payload, whose other fields are interpolated into the text. */
+/** The user's message for an `AppError` or its payload, whose values are interpolated. */
 export function translateError(error: unknown, t: TFunction): string {
-  return hasTranslation(error)
-    ? t(`errors.${error.code}`, {replace: error})
+  const payload = error instanceof AppError ? error.payload : error;
+  return hasTranslation(payload)
+    ? t(`errors.${payload.code}`, {replace: payload})
     : t('errors.unexpected');
 }

@@ -1,9 +1,8 @@
 import {getNarrowSymbol} from '@domain/money/formatMoney';
+import {MAX_AMOUNT_TEXT_LENGTH} from '@domain/money/parseMoney';
 
 import {AppText} from '../atoms/AppText';
 import {TextField, type TextFieldProps} from './TextField';
-
-const MAX_TEXT_LENGTH = 30;
 
 /** Collects the text for `parseAmount`. */
 export function AmountField({
@@ -13,7 +12,7 @@ export function AmountField({
   return (
     <TextField
       inputMode="decimal"
-      maxLength={MAX_TEXT_LENGTH}
+      maxLength={MAX_AMOUNT_TEXT_LENGTH}
       prefix={<AppText color="textSecondary">{getNarrowSymbol(currencyCode)}</AppText>}
       {...fieldProps}
     />

@@ -1,25 +1,36 @@
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
+import type {TintName} from '@theme';
+
 import {AppText} from '../atoms/AppText';
+import type {IconName} from '../atoms/Icon';
+import {IconTile} from '../atoms/IconTile';
+
+const TILE_SIZE = 88;
+
+type GraphicProps = {icon: IconName; tint: TintName} | {illustration: ReactNode};
 
 interface EmptyStateProps {
-  illustration: ReactNode;
   title: string;
   message: string;
-  /** The buttons that lead on. */
+  /** The action buttons. */
   children?: ReactNode;
 }
 
 /** Fills the available space with a centered message, and scrolls when it does not fit. */
-export function EmptyState({illustration, title, message, children}: EmptyStateProps) {
+export function EmptyState({title, message, children, ...graphic}: EmptyStateProps & GraphicProps) {
   return (
     <ScrollView
       tabIndex={0}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled">
       <View aria-hidden style={styles.illustration}>
-        {illustration}
+        {'illustration' in graphic ? (
+          graphic.illustration
+        ) : (
+          <IconTile size={TILE_SIZE} {...graphic} />
+        )}
       </View>
       <AppText role="heading" variant="title" align="center">
         {title}

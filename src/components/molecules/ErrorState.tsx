@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {translateError} from '@i18n/translateError';
 
 import {Button} from '../atoms/Button';
-import {IconTile} from '../atoms/IconTile';
 import {EmptyState} from './EmptyState';
 
 function isNotFoundError(error: unknown): boolean {
@@ -18,7 +17,8 @@ function NotFoundState({error}: {error: unknown}) {
   const navigation = useNavigation();
   return (
     <EmptyState
-      illustration={<IconTile icon="trash-can-outline" tint="amber" size={76} />}
+      icon="trash-can-outline"
+      tint="amber"
       title={t('common.notFound.title')}
       message={translateError(error, t)}>
       <Button
@@ -36,7 +36,8 @@ export function ErrorState({error, onRetry}: {error: unknown; onRetry(): void}) 
   }
   return (
     <EmptyState
-      illustration={<IconTile icon="alert-circle-outline" tint="red" size={76} />}
+      icon="alert-circle-outline"
+      tint="red"
       title={t('common.loadFailed')}
       message={translateError(error, t)}>
       <Button label={t('common.retry')} onPress={() => onRetry()} />

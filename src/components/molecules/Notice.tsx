@@ -7,7 +7,7 @@ import {Icon, type IconName} from '../atoms/Icon';
 import {TextButton} from '../atoms/TextButton';
 import {useAnnouncement} from '../useAnnouncement';
 
-interface NoticeProps {
+export interface NoticeProps {
   tone: 'positive' | 'warning' | 'negative';
   icon: IconName;
   title?: string;

@@ -1,21 +1,14 @@
-import {type ReactNode, type Ref, useContext, useState} from 'react';
-import {TextInput, type TextInputProps, View} from 'react-native';
+import {type ReactNode, useState} from 'react';
+import {View} from 'react-native';
 
-import {
-  createStylesHook,
-  FONTS,
-  MAX_FONT_SCALE,
-  RADIUS,
-  SIZES,
-  ThemeContext,
-  useColors,
-} from '@theme';
+import {createStylesHook, FONTS, RADIUS, SIZES} from '@theme';
 
-import {AppText} from '../atoms/AppText';
+import {AppTextInput, type AppTextInputProps} from '../atoms/AppTextInput';
+import {HintText} from '../atoms/HintText';
 import {useAnnouncement} from '../useAnnouncement';
 import {Section} from './Section';
 
-export interface TextFieldProps extends TextInputProps {
+export interface TextFieldProps extends AppTextInputProps {
   label: string;
   /** Keeps `label` for screen readers only, as in a search field. */
   isLabelHidden?: boolean;
@@ -25,7 +18,6 @@ export interface TextFieldProps extends TextInputProps {
   variant?: 'surface' | 'muted';
   prefix?: ReactNode;
   suffix?: ReactNode;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
@@ -41,8 +33,6 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps) {
-  const colorScheme = useContext(ThemeContext);
-  const colors = useColors();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const hasError = errorMessage !== undefined;
@@ -59,12 +49,9 @@ export function TextField({
           hasError && styles.invalid,
         ]}>
         {prefix}
-        <TextInput
+        <AppTextInput
           aria-label={label}
           accessibilityHint={message}
-          keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={MAX_FONT_SCALE.default}
-          placeholderTextColor={colors.textSecondary}
           style={[styles.input, style]}
           onFocus={event => {
             setIsFocused(true);
@@ -79,13 +66,11 @@ export function TextField({
         {suffix}
       </View>
       {message !== undefined && (
-        <AppText
+        <HintText
           role={hasError ? 'alert' : undefined}
-          variant="caption"
-          color={hasError ? 'negative' : 'textSecondary'}
-          style={styles.message}>
+          color={hasError ? 'negative' : 'textSecondary'}>
           {message}
-        </AppText>
+        </HintText>
       )}
     </View>
   );
@@ -117,5 +102,4 @@ const useStyles = createStylesHook(colors => ({
     fontFamily: FONTS.regular,
     fontSize: 16,
   },
-  message: {marginHorizontal: 6},
 }));

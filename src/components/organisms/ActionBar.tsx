@@ -1,13 +1,13 @@
 import {View, type ViewProps} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createStylesHook, RADIUS, SPACING} from '@theme';
+
+import {useBottomInset} from '../useBottomInset';
 
 /** The indigo panel at the bottom of a screen. It extends under the home indicator. */
 export function ActionBar({style, ...viewProps}: ViewProps) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const paddingBottom = Math.max(insets.bottom, SPACING.gap);
+  const paddingBottom = useBottomInset();
   return <View style={[styles.bar, {paddingBottom}, style]} {...viewProps} />;
 }
 

@@ -6,7 +6,7 @@ import {translateError} from '@i18n/translateError';
 import {AppText} from '../atoms/AppText';
 import {Button} from '../atoms/Button';
 import {ButtonRow} from '../molecules/ButtonRow';
-import {Notice} from '../molecules/Notice';
+import {ErrorNotice} from '../molecules/ErrorNotice';
 import {Dialog, type DialogProps} from './Dialog';
 
 export interface ConfirmDialogProps extends DialogProps {
@@ -42,9 +42,7 @@ export function ConfirmDialog({
         </AppText>
       )}
       {children}
-      {error !== undefined && (
-        <Notice tone="negative" icon="alert-circle-outline" message={translateError(error, t)} />
-      )}
+      {error !== undefined && <ErrorNotice message={translateError(error, t)} />}
       <View style={styles.buttons}>
         <ButtonRow>
           <Button

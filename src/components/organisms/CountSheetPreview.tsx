@@ -10,9 +10,9 @@ import {createStylesHook, RADIUS, SPACING} from '@theme';
 import {AppText} from '../atoms/AppText';
 import {Button} from '../atoms/Button';
 import {Notice} from '../molecules/Notice';
+import {showErrorToast} from '../toast';
 import {BottomSheet} from './BottomSheet';
 import {waitForOverlayDismissal} from './ModalOverlay';
-import {showErrorToast} from './ToastHost';
 
 /** Shows a count sheet and shares it as text. "Hide amounts" masks only the preview. */
 export function CountSheetPreview({sheet, onClose}: {sheet: CountSheet; onClose(): void}) {

@@ -6,6 +6,7 @@ import {getCurrencyName} from '@i18n/getCurrencyName';
 import {createStylesHook, RADIUS, SIZES, SPACING} from '@theme';
 
 import {AppText} from '../atoms/AppText';
+import {HintText} from '../atoms/HintText';
 import {Icon} from '../atoms/Icon';
 import {Touchable} from '../atoms/Touchable';
 import {Section} from '../molecules/Section';
@@ -50,11 +51,7 @@ export function CurrencyField({
         </AppText>
         <Icon name={isLocked ? 'lock-outline' : 'chevron-right'} size={22} color="textSecondary" />
       </Touchable>
-      {isLocked && (
-        <AppText variant="caption" color="textSecondary" style={styles.lockMessage}>
-          {lockMessage}
-        </AppText>
-      )}
+      {isLocked && <HintText>{lockMessage}</HintText>}
       {isPickerOpen && (
         <CurrencyPickerSheet
           selectedCode={currencyCode}
@@ -81,5 +78,4 @@ const useStyles = createStylesHook(colors => ({
     opacity: 1,
   },
   name: {flex: 1},
-  lockMessage: {marginHorizontal: 6},
 }));

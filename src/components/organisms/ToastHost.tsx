@@ -1,4 +1,4 @@
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 
@@ -7,39 +7,10 @@ import {createStylesHook, RADIUS, SHADOWS, SIZES, SPACING} from '@theme';
 import {AppText} from '../atoms/AppText';
 import {Icon} from '../atoms/Icon';
 import {TextButton} from '../atoms/TextButton';
+import {hideToast, type ToastAction} from '../toast';
 
-const VISIBILITY_TIME_MS = {success: 4000, error: 7000};
 // Clears the bottom bar with its raised button, and a screen's action bar.
 const BOTTOM_OFFSET = 100;
-
-interface ToastAction {
-  label: string;
-  onPress(): void;
-}
-
-function showToast(type: 'success' | 'error', message: string, action?: ToastAction): void {
-  Toast.show({
-    type,
-    text1: message,
-    props: {action},
-    // An error leaves the user on the form, whose footer and keyboard are at the bottom.
-    position: type === 'error' ? 'top' : 'bottom',
-    visibilityTime: VISIBILITY_TIME_MS[type],
-    onShow: () => AccessibilityInfo.announceForAccessibility(message),
-  });
-}
-
-export function showSuccessToast(message: string, action?: ToastAction): void {
-  showToast('success', message, action);
-}
-
-export function showErrorToast(message: string): void {
-  showToast('error', message);
-}
-
-export function hideToast(): void {
-  Toast.hide();
-}
 
 type ToastContentProps = ToastConfigParams<{action?: ToastAction}>;
 

@@ -5,7 +5,6 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {TintName} from '@theme';
 
 import type {IconName} from '../atoms/Icon';
-import {IconTile} from '../atoms/IconTile';
 import {EmptyState} from '../molecules/EmptyState';
 
 interface MessageScreenProps {
@@ -13,16 +12,16 @@ interface MessageScreenProps {
   tint: TintName;
   title: string;
   message: string;
-  /** The buttons that lead on. */
+  /** The action buttons. */
   children: ReactNode;
 }
 
 /** A message that takes the place of the whole app. */
-export function MessageScreen({icon, tint, ...contentProps}: MessageScreenProps) {
+export function MessageScreen(props: MessageScreenProps) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, {paddingTop: insets.top, paddingBottom: insets.bottom}]}>
-      <EmptyState illustration={<IconTile icon={icon} tint={tint} size={88} />} {...contentProps} />
+      <EmptyState {...props} />
     </View>
   );
 }

@@ -1,9 +1,10 @@
 import {type ReactNode, useState} from 'react';
 import {View} from 'react-native';
 import {KeyboardAwareScrollView, KeyboardStickyView} from 'react-native-keyboard-controller';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createStylesHook, SPACING} from '@theme';
+
+import {useBottomInset} from '../useBottomInset';
 
 // Leaves room for the rest of the focused field and its error message.
 const FOCUSED_FIELD_MARGIN = 56;
@@ -17,9 +18,8 @@ interface ScrollContentProps {
 /** The scrolling body of a `StackScreen`. It keeps the focused field visible. */
 export function ScrollContent({footer, children}: ScrollContentProps) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const bottomInset = Math.max(insets.bottom, SPACING.gap);
+  const bottomInset = useBottomInset();
   const paddingBottom = footer ? SPACING.gap : bottomInset + SPACING.gap;
 
   return (

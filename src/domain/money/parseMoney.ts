@@ -3,6 +3,7 @@ import {formatNumber, getNarrowSymbol} from './formatMoney';
 
 /** The limit of a currency's combined total. Sums below it stay safe integers. */
 export const MAX_AMOUNT_MINOR = 10 ** 15;
+export const MAX_AMOUNT_TEXT_LENGTH = 30;
 
 export type AmountErrorCode =
   'amountEmpty' | 'amountInvalid' | 'amountAmbiguous' | 'amountTooPrecise' | 'amountTooLarge';

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {showErrorToast, showSuccessToast} from '@components/organisms/ToastHost';
+import {showSuccessToast} from '@components/toast';
 import type {LockMode} from '@domain/settings';
+import {useErrorToast} from '@hooks/useErrorToast';
 import {useSettings} from '@hooks/useSettings';
-import {translateError} from '@i18n/translateError';
 import type {ScreenProps} from '@navigation/types';
 import {BiometricPrompt} from '@screens/LockScreen/partials/BiometricPrompt';
 import {NewPinPrompt} from '@screens/LockScreen/partials/NewPinPrompt';
@@ -14,6 +14,7 @@ import {useSetLockModeMutation} from '@store/endpoints/lockEndpoints';
 /** Asks for the current lock, if there is one, and then sets up `targetMode`. */
 export function ChangeLockScreen({navigation, route}: ScreenProps<'ChangeLock'>) {
   const {t} = useTranslation();
+  const showError = useErrorToast();
   const {targetMode} = route.params;
   const {lockMode} = useSettings();
   // The stored mode changes while this screen is still animating out.
@@ -36,7 +37,7 @@ export function ChangeLockScreen({navigation, route}: ScreenProps<'ChangeLock'>)
   async function saveLockMode(mode: Exclude<LockMode, 'pin'>) {
     const {error} = await setLockMode(mode);
     if (error) {
-      showErrorToast(translateError(error, t));
+      showError(error);
     } else {
       finishChange();
     }

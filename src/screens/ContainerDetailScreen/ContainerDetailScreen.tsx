@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '@components/atoms/Button';
 import {IconButton} from '@components/atoms/IconButton';
-import {IconTile} from '@components/atoms/IconTile';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {QueryContent} from '@components/templates/QueryContent';
 import {ScrollContent} from '@components/templates/ScrollContent';
@@ -27,7 +26,8 @@ export function ContainerDetailScreen({navigation, route}: ScreenProps<'Containe
     if (!container.hasTransactions) {
       return (
         <EmptyState
-          illustration={<IconTile icon={container.icon} tint={container.color} size={96} />}
+          icon={container.icon}
+          tint={container.color}
           title={t('containers.detail.emptyTitle')}
           message={t('containers.detail.emptyMessage')}>
           <Button

@@ -1,14 +1,12 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {StackActions} from '@react-navigation/native';
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 
-import {showErrorToast} from '@components/organisms/ToastHost';
 import type {ContainerInput, ContainerSummary} from '@domain/ledger/container';
 import {getDefaultCurrencyCode} from '@domain/money/currencyCatalog';
 import {useDiscardGuard} from '@hooks/useDiscardGuard';
+import {useErrorToast} from '@hooks/useErrorToast';
 import {useFormatter} from '@i18n/FormatterContext';
-import {translateError} from '@i18n/translateError';
 import type {ContainerFormParams} from '@navigation/routes/containerRoutes';
 import {usePlatform} from '@platform/PlatformContext';
 import {
@@ -23,7 +21,7 @@ export function useContainerForm(
   {containerId, transferCurrencyCode}: ContainerFormParams,
   containers: ContainerSummary[],
 ) {
-  const {t} = useTranslation();
+  const showError = useErrorToast();
   const {locale} = useFormatter();
   const {deviceLocale} = usePlatform();
   const [createContainer] = useCreateContainerMutation();
@@ -54,7 +52,7 @@ export function useContainerForm(
         leaveScreen();
       }
     } catch (error) {
-      showErrorToast(translateError(error, t));
+      showError(error);
     }
   }
 

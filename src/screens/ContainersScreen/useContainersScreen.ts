@@ -1,17 +1,15 @@
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 import {reorderItems} from 'react-native-reorderable-list';
 
-import {showErrorToast} from '@components/organisms/ToastHost';
+import {useErrorToast} from '@hooks/useErrorToast';
 import {useSettings, useUpdateSettings} from '@hooks/useSettings';
-import {translateError} from '@i18n/translateError';
 import {
   useListContainersQuery,
   useReorderContainersMutation,
 } from '@store/endpoints/containerEndpoints';
 
 export function useContainersScreen() {
-  const {t} = useTranslation();
+  const showError = useErrorToast();
   const {areAmountsHidden} = useSettings();
   const updateSettings = useUpdateSettings();
   const containersQuery = useListContainersQuery();
@@ -23,10 +21,10 @@ export function useContainersScreen() {
       const containerIds = containers?.map(({id}) => id) ?? [];
       const {error} = await reorderContainers(reorderItems(containerIds, fromIndex, toIndex));
       if (error) {
-        showErrorToast(translateError(error, t));
+        showError(error);
       }
     },
-    [containers, reorderContainers, t],
+    [containers, reorderContainers, showError],
   );
 
   return {

@@ -1,7 +1,7 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useEffect, useState} from 'react';
 
-import {hideToast} from '@components/organisms/ToastHost';
+import {hideToast} from '@components/toast';
 import {createDraft, type Draft} from '@domain/count/draft';
 import type {ScreenProps} from '@navigation/types';
 import {useGetContainerQuery} from '@store/endpoints/containerEndpoints';

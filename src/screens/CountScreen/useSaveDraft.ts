@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {showErrorToast, showSuccessToast} from '@components/organisms/ToastHost';
+import {showSuccessToast} from '@components/toast';
 import {type Draft, isMovementType} from '@domain/count/draft';
 import {toTransactionInput} from '@domain/count/draftTotals';
+import {useErrorToast} from '@hooks/useErrorToast';
 import {useFormatter} from '@i18n/FormatterContext';
-import {translateError} from '@i18n/translateError';
-import type {RootStackParamList} from '@navigation/types';
+import type {CountParams} from '@navigation/routes/countRoutes';
 import {useSaveTransactionMutation} from '@store/endpoints/ledgerEndpoints';
 import {useUpdateSettingsMutation} from '@store/endpoints/settingsEndpoints';
 
@@ -14,7 +14,7 @@ import {useCountContext} from './CountContext';
 import {getSavedMessage} from './mappers';
 
 /** An empty count of the same type, containers and currency. */
-function getNextCountParams(draft: Draft): RootStackParamList['Count'] {
+function getNextCountParams(draft: Draft): CountParams {
   const {containerId, type, currencyCode} = draft;
   const targetContainerId = draft.targetContainerId ?? undefined;
   const prefill = {targetContainerId, quantities: {}, returnedQuantities: {}, note: ''};
@@ -23,6 +23,7 @@ function getNextCountParams(draft: Draft): RootStackParamList['Count'] {
 
 export function useSaveDraft(draft: Draft, onSaved: () => void) {
   const {t} = useTranslation();
+  const showError = useErrorToast();
   const formatter = useFormatter();
   const navigation = useNavigation();
   const {records} = useCountContext();
@@ -32,7 +33,7 @@ export function useSaveDraft(draft: Draft, onSaved: () => void) {
   async function saveDraft() {
     const {data: transaction, error} = await saveTransaction(toTransactionInput(draft, records));
     if (transaction === undefined) {
-      showErrorToast(translateError(error, t));
+      showError(error);
       return;
     }
 

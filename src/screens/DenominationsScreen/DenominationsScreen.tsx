@@ -1,9 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
-import {AppText} from '@components/atoms/AppText';
 import {Button} from '@components/atoms/Button';
+import {HintText} from '@components/atoms/HintText';
 import {AddDenominationSheet} from '@components/organisms/AddDenominationSheet';
 import {CurrencyField} from '@components/organisms/CurrencyField';
 import {QueryContent} from '@components/templates/QueryContent';
@@ -41,9 +40,7 @@ export function DenominationsScreen({navigation}: ScreenProps<'Denominations'>) 
           suggestedCodes={suggestedCurrencyCodes}
           onChange={setCurrencyCode}
         />
-        <AppText variant="caption" color="textSecondary" style={styles.hint}>
-          {t('settings.denominations.hint')}
-        </AppText>
+        <HintText>{t('settings.denominations.hint')}</HintText>
         <QueryContent query={denominationsQuery}>
           {denominations => (
             <DenominationList denominations={denominations} onVisibilityChange={setVisibility} />
@@ -60,7 +57,3 @@ export function DenominationsScreen({navigation}: ScreenProps<'Denominations'>) 
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  hint: {marginHorizontal: 6},
-});

@@ -1,11 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {showErrorToast, showSuccessToast} from '@components/organisms/ToastHost';
+import {showSuccessToast} from '@components/toast';
 import type {FaceValue} from '@domain/ledger/denomination';
 import {getDefaultCurrencyCode} from '@domain/money/currencyCatalog';
+import {useErrorToast} from '@hooks/useErrorToast';
 import {useFormatter} from '@i18n/FormatterContext';
-import {translateError} from '@i18n/translateError';
 import {usePlatform} from '@platform/PlatformContext';
 import {useListContainersQuery} from '@store/endpoints/containerEndpoints';
 import {
@@ -16,6 +16,7 @@ import {
 
 export function useDenominationsScreen() {
   const {t} = useTranslation();
+  const showError = useErrorToast();
   const {describeDenomination} = useFormatter();
   const {deviceLocale} = usePlatform();
   const {data: containers = []} = useListContainersQuery();
@@ -37,7 +38,7 @@ export function useDenominationsScreen() {
   async function setVisibility(faceValue: FaceValue, isVisible: boolean) {
     const {error} = await setDenominationHidden({faceValue, hidden: !isVisible});
     if (error) {
-      showErrorToast(translateError(error, t));
+      showError(error);
     }
   }
 

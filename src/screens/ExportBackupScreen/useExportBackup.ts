@@ -1,20 +1,17 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 
-import {showErrorToast} from '@components/organisms/ToastHost';
-import {toErrorPayload} from '@domain/AppError';
 import type {ExportedBackup} from '@domain/backup/backup';
 import {useDiscardGuard} from '@hooks/useDiscardGuard';
-import {translateError} from '@i18n/translateError';
+import {useErrorToast} from '@hooks/useErrorToast';
 import {createBackup} from '@store/backupThunks';
 import {useAppDispatch} from '@store/hooks';
 
 import {passphraseFormSchema, type PassphraseFormValues} from './passphraseFormSchema';
 
 export function useExportBackup() {
-  const {t} = useTranslation();
+  const showError = useErrorToast();
   const dispatch = useAppDispatch();
   const [backup, setBackup] = useState<ExportedBackup | null>(null);
   const [progress, setProgress] = useState<number | null>(null);
@@ -30,7 +27,7 @@ export function useExportBackup() {
       setBackup(await dispatch(createBackup(passphrase, setProgress)));
       reset();
     } catch (error) {
-      showErrorToast(translateError(toErrorPayload(error), t));
+      showError(error);
     } finally {
       setProgress(null);
     }

@@ -1,17 +1,17 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {showErrorToast, showSuccessToast} from '@components/organisms/ToastHost';
-import {toErrorPayload} from '@domain/AppError';
+import {showSuccessToast} from '@components/toast';
 import type {ExportedBackup} from '@domain/backup/backup';
 import type {FileDestination} from '@domain/fileDestination';
+import {useErrorToast} from '@hooks/useErrorToast';
 import {useUpdateSettings} from '@hooks/useSettings';
-import {translateError} from '@i18n/translateError';
 import {sendBackup} from '@store/backupThunks';
 import {useAppDispatch} from '@store/hooks';
 
 export function useSendBackup(backup: ExportedBackup, onSent: () => void) {
   const {t} = useTranslation();
+  const showError = useErrorToast();
   const dispatch = useAppDispatch();
   const updateSettings = useUpdateSettings();
   const [pendingDestination, setPendingDestination] = useState<FileDestination | null>(null);
@@ -34,7 +34,7 @@ export function useSendBackup(backup: ExportedBackup, onSent: () => void) {
         setIsShareUnconfirmed(true);
       }
     } catch (error) {
-      showErrorToast(translateError(toErrorPayload(error), t));
+      showError(error);
     } finally {
       setPendingDestination(null);
     }

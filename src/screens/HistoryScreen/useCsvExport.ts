@@ -2,7 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {waitForOverlayDismissal} from '@components/organisms/ModalOverlay';
-import {showErrorToast, showSuccessToast} from '@components/organisms/ToastHost';
+import {showErrorToast, showSuccessToast} from '@components/toast';
 import type {FileDestination} from '@domain/fileDestination';
 import type {CsvExportRequest} from '@domain/history/csvExport';
 import type {HistoryFilter} from '@domain/history/history';

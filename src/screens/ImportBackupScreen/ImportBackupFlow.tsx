@@ -1,7 +1,6 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {IconTile} from '@components/atoms/IconTile';
 import {ProgressBar} from '@components/atoms/ProgressBar';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {StackScreen} from '@components/templates/StackScreen';
@@ -36,7 +35,8 @@ export function ImportBackupFlow({onClose, onImportingChange}: ImportBackupFlowP
   if (isImporting) {
     return (
       <EmptyState
-        illustration={<IconTile icon="tray-arrow-down" tint="green" size={76} />}
+        icon="tray-arrow-down"
+        tint="green"
         title={t('backup.import.importingTitle')}
         message={t('backup.import.importingMessage')}>
         <ProgressBar label={t('backup.import.importingTitle')} fraction={progress} />

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {showSuccessToast} from '@components/organisms/ToastHost';
+import {showSuccessToast} from '@components/toast';
 import {type ErrorPayload, toErrorPayload} from '@domain/AppError';
 import type {BackupContents, ImportTarget, PickedBackup} from '@domain/backup/backup';
 import {InvalidBackupContentsError} from '@domain/backup/errors';

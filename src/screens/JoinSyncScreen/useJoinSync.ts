@@ -2,7 +2,7 @@ import {StackActions} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {showSuccessToast} from '@components/organisms/ToastHost';
+import {showSuccessToast} from '@components/toast';
 import type {JoinPreview, JoinStrategy} from '@domain/sync/joinPreview';
 import {useSyncSetupForm} from '@hooks/useSyncSetupForm';
 import {useAppDispatch} from '@store/hooks';

@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 
 import {AppText} from '@components/atoms/AppText';
+import {HintText} from '@components/atoms/HintText';
 import {HeroCard} from '@components/molecules/HeroCard';
 import {ListCard} from '@components/molecules/ListCard';
 import {Notice} from '@components/molecules/Notice';
@@ -65,14 +66,8 @@ export function LockModeScreen({navigation}: ScreenProps<'LockMode'>) {
             message={t(`lock.availability.${availability}`)}
           />
         )}
-        <AppText variant="caption" color="textSecondary" style={styles.footnote}>
-          {t('lock.encryptionNote')}
-        </AppText>
+        <HintText>{t('lock.encryptionNote')}</HintText>
       </ScrollContent>
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  footnote: {marginHorizontal: 6},
-});

@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {DeviceEventEmitter, Keyboard} from 'react-native';
 
-import {showSuccessToast} from '@components/organisms/ToastHost';
+import {showSuccessToast} from '@components/toast';
 import {fillQuantity, getFooterText} from '@test/countHelpers';
 import {suspendStatements} from '@test/databaseHelpers';
 import {

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@components/atoms/Button';
-import {Notice} from '@components/molecules/Notice';
+import {ErrorNotice} from '@components/molecules/ErrorNotice';
 import {MessageScreen} from '@components/templates/MessageScreen';
 import {useAndroidBack} from '@hooks/useAndroidBack';
 import {ImportBackupFlow} from '@screens/ImportBackupScreen/ImportBackupFlow';
@@ -42,9 +42,7 @@ export function RecoveryScreen({error, isRetrying, onRetry}: RecoveryScreenProps
 
   const retryControls = (
     <>
-      {hasRetried && !isRetrying && (
-        <Notice tone="negative" icon="alert-circle-outline" message={t('recovery.retryFailed')} />
-      )}
+      {hasRetried && !isRetrying && <ErrorNotice message={t('recovery.retryFailed')} />}
       <Button label={t('common.retry')} isBusy={isRetrying} onPress={retryOpening} />
     </>
   );

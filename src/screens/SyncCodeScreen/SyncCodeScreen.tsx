@@ -2,11 +2,10 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '@components/atoms/Button';
 import {Notice} from '@components/molecules/Notice';
-import {showErrorToast} from '@components/organisms/ToastHost';
 import {QueryContent} from '@components/templates/QueryContent';
 import {ScrollContent} from '@components/templates/ScrollContent';
 import {StackScreen} from '@components/templates/StackScreen';
-import {translateError} from '@i18n/translateError';
+import {useErrorToast} from '@hooks/useErrorToast';
 import type {ScreenProps} from '@navigation/types';
 import {
   useConfirmSyncCodeSavedMutation,
@@ -18,13 +17,14 @@ import {SyncCodeCard} from './partials/SyncCodeCard';
 
 export function SyncCodeScreen({navigation, route}: ScreenProps<'SyncCode'>) {
   const {t} = useTranslation();
+  const showError = useErrorToast();
   const overviewQuery = useGetSyncOverviewQuery();
   const [confirmCodeSaved, {isLoading}] = useConfirmSyncCodeSavedMutation();
 
   async function confirmAndLeave() {
     const {error} = await confirmCodeSaved();
     if (error) {
-      showErrorToast(translateError(error, t));
+      showError(error);
     } else {
       navigation.goBack();
     }

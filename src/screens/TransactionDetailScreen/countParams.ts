@@ -5,9 +5,8 @@ import type {TransactionDetail} from '@domain/history/history';
 import type {ContainerSummary} from '@domain/ledger/container';
 import {getContainerIds, MAX_NOTE_LENGTH} from '@domain/ledger/transaction';
 import {getTransactionTitle} from '@i18n/transactionText';
-import type {CountParamList} from '@navigation/routes/countRoutes';
+import type {CountParams} from '@navigation/routes/countRoutes';
 
-export type CountParams = CountParamList['Count'];
 type Prefill = NonNullable<CountParams['prefill']>;
 
 function findLiveId(containerId: string | null, containers: ContainerSummary[]) {

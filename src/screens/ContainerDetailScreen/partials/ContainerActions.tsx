@@ -6,12 +6,13 @@ import {AppText} from '@components/atoms/AppText';
 import {Icon} from '@components/atoms/Icon';
 import {Touchable} from '@components/atoms/Touchable';
 import {ActionBar} from '@components/organisms/ActionBar';
+import {TYPE_TILES} from '@components/typeTiles';
 import {createStylesHook, MAX_FONT_SCALE, RADIUS, useIsLargeText} from '@theme';
 
 const ACTIONS = [
-  {name: 'add', icon: 'plus'},
-  {name: 'remove', icon: 'minus'},
-  {name: 'transfer', icon: 'swap-horizontal'},
+  {name: 'add', icon: TYPE_TILES.add.icon},
+  {name: 'remove', icon: TYPE_TILES.remove.icon},
+  {name: 'transfer', icon: TYPE_TILES.transfer.icon},
   {name: 'history', icon: 'history'},
 ] as const;
 

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '@components/atoms/IconButton';
 import {ActionSheet} from '@components/organisms/ActionSheet';
+import {TYPE_TILES} from '@components/typeTiles';
 import {type ContainerDetail, isContainerEmpty} from '@domain/ledger/container';
 
 import {ContainerCountSheet} from './ContainerCountSheet';
@@ -26,15 +27,13 @@ export function MoreMenu({container}: {container: ContainerDetail}) {
           title={container.name}
           actions={[
             {
-              icon: 'clipboard-check-outline',
-              tint: 'amber',
+              ...TYPE_TILES.recount,
               title: t('containers.actions.recount'),
               subtitle: t('containers.actions.recountHint'),
               onPress: () => navigation.navigate('Count', {containerId, type: 'recount'}),
             },
             {
-              icon: 'cash-sync',
-              tint: 'teal',
+              ...TYPE_TILES.exchange,
               title: t('containers.actions.exchange'),
               subtitle: t('containers.actions.exchangeHint'),
               disabled: container.totalMinor === 0,

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 
 import {TextButton} from '@components/atoms/TextButton';
 import {ConfirmDialog, type ConfirmDialogProps} from '@components/organisms/ConfirmDialog';
-import {showSuccessToast} from '@components/organisms/ToastHost';
 import {TypedConfirmDialog} from '@components/organisms/TypedConfirmDialog';
+import {showSuccessToast} from '@components/toast';
 import {type ContainerSummary, isContainerEmpty} from '@domain/ledger/container';
 import {useFormatter} from '@i18n/FormatterContext';
 import {useDeleteContainerMutation} from '@store/endpoints/containerEndpoints';
@@ -20,7 +20,7 @@ function DeleteContainerDialog({
   onClose,
 }: DeleteContainerProps & {onClose(): void}) {
   const {t} = useTranslation();
-  const {formatAmount} = useFormatter();
+  const {formatTotals} = useFormatter();
   const [deleteContainer, {isLoading, error}] = useDeleteContainerMutation();
 
   async function confirmDeletion() {
@@ -46,9 +46,7 @@ function DeleteContainerDialog({
     return <ConfirmDialog message={t('containers.delete.emptyMessage')} {...dialogProps} />;
   }
 
-  const amount = [container, ...container.foreignTotals]
-    .map(total => formatAmount(total.totalMinor, total.currencyCode))
-    .join(' + ');
+  const amount = formatTotals([container, ...container.foreignTotals]);
   return (
     <TypedConfirmDialog
       message={t('containers.delete.message', {amount})}

@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {millisecondsInDay} from 'date-fns/constants';
 
 import {COUNTS_OF_61_USD} from '@test/builders';
+import {failStatements} from '@test/databaseHelpers';
 import {createLedgerFixture} from '@test/ledgerFixture';
 import {flushUpdates, pressButton, renderApp} from '@test/renderApp';
 
@@ -9,7 +10,7 @@ const OFFER_TITLE = 'Protect your records';
 const REMINDER_TITLE = 'Time for a backup';
 const LAST_EXPORT_AT = '2027-01-08T09:41:00.000Z';
 
-async function renderHome(platform) {
+async function renderContainers(platform) {
   const app = await renderApp(platform);
   await screen.findByText('Safe');
   await flushUpdates();
@@ -20,7 +21,7 @@ describe('protection offer', () => {
   it('is absent before the first count', async () => {
     const {platform} = await createLedgerFixture();
 
-    await renderHome(platform);
+    await renderContainers(platform);
 
     expect(screen.queryByText(OFFER_TITLE)).toBeNull();
   });
@@ -30,7 +31,7 @@ describe('protection offer', () => {
     {action: 'Back up now', expected: 'Export backup'},
   ])('opens "$expected" after the first count', async ({action, expected}) => {
     const {platform} = await createLedgerFixture({counts: COUNTS_OF_61_USD});
-    await renderHome(platform);
+    await renderContainers(platform);
 
     await pressButton(action);
 
@@ -41,49 +42,59 @@ describe('protection offer', () => {
     const {platform, settingsService} = await createLedgerFixture({counts: COUNTS_OF_61_USD});
     await settingsService.updateSettings({lastExportAt: LAST_EXPORT_AT});
 
-    await renderHome(platform);
+    await renderContainers(platform);
 
     expect(screen.getByText('A lock keeps other people out.')).toBeOnTheScreen();
   });
 
   it('stays dismissed after a restart', async () => {
     const {platform} = await createLedgerFixture({counts: COUNTS_OF_61_USD});
-    const app = await renderHome(platform);
+    const app = await renderContainers(platform);
     await pressButton('No thanks');
 
     app.unmount();
-    await renderHome(platform);
+    await renderContainers(platform);
 
     expect(screen.queryByText(OFFER_TITLE)).toBeNull();
+  });
+
+  it('reports a dismissal that could not be stored', async () => {
+    const {platform} = await createLedgerFixture({counts: COUNTS_OF_61_USD});
+    await renderContainers(platform);
+    failStatements(platform, /INTO settings/);
+
+    await pressButton('No thanks');
+
+    expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
   });
 
   it('does not return when the user later removes the lock', async () => {
     const {platform, settingsService} = await createLedgerFixture({counts: COUNTS_OF_61_USD});
     await settingsService.updateSettings({lastExportAt: LAST_EXPORT_AT, lockMode: 'biometric'});
-    (await renderHome(platform)).unmount();
+    (await renderContainers(platform)).unmount();
 
     await settingsService.updateSettings({lockMode: 'none'});
-    await renderHome(platform);
+    await renderContainers(platform);
 
     expect(screen.queryByText(OFFER_TITLE)).toBeNull();
   });
 });
 
 describe('backup reminder', () => {
-  async function renderHomeAfter31Days() {
+  async function renderContainersAfter31Days() {
     const {platform} = await createLedgerFixture({counts: COUNTS_OF_61_USD});
     platform.clock.advanceTime(31 * millisecondsInDay);
-    await renderHome(platform);
+    await renderContainers(platform);
   }
 
   it('shows when a change is over 30 days old', async () => {
-    await renderHomeAfter31Days();
+    await renderContainersAfter31Days();
 
     expect(screen.getByText(REMINDER_TITLE)).toBeOnTheScreen();
   });
 
   it('leaves no notice once dismissed', async () => {
-    await renderHomeAfter31Days();
+    await renderContainersAfter31Days();
 
     await pressButton('Later');
 

@@ -43,7 +43,8 @@ function BackupReminder() {
 function ProtectionOffer({settings}: {settings: Settings}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const [updateSettings] = useUpdateSettingsMutation();
+  const updateSettings = useUpdateSettings();
+  const [updateSettingsSilently] = useUpdateSettingsMutation();
   const hasLock = settings.lockMode !== 'none';
   const hasBackup = settings.lastExportAt !== null;
   const isProtected = hasLock && hasBackup;
@@ -51,9 +52,9 @@ function ProtectionOffer({settings}: {settings: Settings}) {
   // The offer is made once, so removing the lock later must not bring it back.
   useEffect(() => {
     if (isProtected) {
-      void updateSettings({isProtectionOfferDismissed: true});
+      void updateSettingsSilently({isProtectionOfferDismissed: true});
     }
-  }, [isProtected, updateSettings]);
+  }, [isProtected, updateSettingsSilently]);
 
   if (isProtected) {
     return null;

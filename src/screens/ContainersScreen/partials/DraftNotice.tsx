@@ -4,14 +4,14 @@ import {useTranslation} from 'react-i18next';
 
 import {Notice} from '@components/molecules/Notice';
 import {DiscardDialog} from '@components/organisms/DiscardDialog';
-import {showErrorToast} from '@components/organisms/ToastHost';
 import type {Draft} from '@domain/count/draft';
-import {translateError} from '@i18n/translateError';
+import {useErrorToast} from '@hooks/useErrorToast';
 import {useListContainersQuery} from '@store/endpoints/containerEndpoints';
 import {useDeleteDraftMutation, useListDraftsQuery} from '@store/endpoints/draftEndpoints';
 
 function DraftOffer({draft, containerName}: {draft: Draft; containerName: string}) {
   const {t} = useTranslation();
+  const showError = useErrorToast();
   const navigation = useNavigation();
   const [deleteDraft] = useDeleteDraftMutation();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -21,7 +21,7 @@ function DraftOffer({draft, containerName}: {draft: Draft; containerName: string
     setIsConfirming(false);
     const {error} = await deleteDraft(draft.id);
     if (error) {
-      showErrorToast(translateError(error, t));
+      showError(error);
     }
   }
 

@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {Notice} from '@components/molecules/Notice';
-import {showErrorToast} from '@components/organisms/ToastHost';
 import type {DeletionNotice} from '@domain/sync/syncStatus';
+import {useErrorToast} from '@hooks/useErrorToast';
 import {useSyncStatus} from '@hooks/useSyncStatus';
 import {useFormatter} from '@i18n/FormatterContext';
 import {translateError} from '@i18n/translateError';
@@ -14,20 +14,21 @@ import {
 
 function DeletedContainersNotice({notices}: {notices: DeletionNotice[]}) {
   const {t} = useTranslation();
-  const {formatAmount} = useFormatter();
+  const showError = useErrorToast();
+  const {formatTotals} = useFormatter();
   const [dismissDeletionNotices] = useDismissDeletionNoticesMutation();
 
   async function dismissNotices() {
     const {error} = await dismissDeletionNotices(notices.map(notice => notice.containerId));
     if (error) {
-      showErrorToast(translateError(error, t));
+      showError(error);
     }
   }
 
   const lines = notices.map(({containerName, totals}) =>
     t('sync.deleted.line', {
       name: containerName,
-      amount: totals.map(total => formatAmount(total.totalMinor, total.currencyCode)).join(' + '),
+      amount: formatTotals(totals),
     }),
   );
   return (

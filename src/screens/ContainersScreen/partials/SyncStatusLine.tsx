@@ -29,12 +29,12 @@ function StatusButton() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const nowMs = useCurrentTimeMs();
-  const {connection, status, icon, title, lastSyncText} = useSyncStatus();
+  const {connection, status, icon, summary, lastSyncText} = useSyncStatus();
   const color = status === 'error' ? 'warning' : 'textSecondary';
 
   function getLabel(): string {
     if (status !== 'idle') {
-      return status === 'error' ? `${t('sync.notSynced')} · ${title}` : title;
+      return summary;
     }
     const minutes = differenceInMinutes(nowMs, connection?.lastSyncAt ?? nowMs);
     if (minutes >= MINUTES_PER_HOUR) {

@@ -2,14 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@components/atoms/Button';
-import {IconTile} from '@components/atoms/IconTile';
 import {EmptyState} from '@components/molecules/EmptyState';
 import type {DraftSide} from '@domain/count/draft';
 import {setType} from '@domain/count/draftEdits';
 
 import {useDraftSelector, useEditDraft} from '../CountContext';
-
-const ILLUSTRATION_SIZE = 72;
 
 export function NoTargetState() {
   const {t} = useTranslation();
@@ -17,7 +14,8 @@ export function NoTargetState() {
   const currencyCode = useDraftSelector(draft => draft.currencyCode);
   return (
     <EmptyState
-      illustration={<IconTile icon="swap-horizontal" tint="indigo" size={ILLUSTRATION_SIZE} />}
+      icon="swap-horizontal"
+      tint="indigo"
       title={t('count.noTarget.title', {currencyCode})}
       message={t('count.noTarget.message')}>
       <Button
@@ -35,7 +33,8 @@ export function NoCashState({side, containerName}: {side: DraftSide; containerNa
   const editDraft = useEditDraft();
   return (
     <EmptyState
-      illustration={<IconTile icon="cash-off" tint="amber" size={ILLUSTRATION_SIZE} />}
+      icon="cash-off"
+      tint="amber"
       title={t(`count.noCash.${side}.title`)}
       message={t(`count.noCash.${side}.message`, {name: containerName})}>
       <Button

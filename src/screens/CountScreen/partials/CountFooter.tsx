@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Button} from '@components/atoms/Button';
 import {ActionBar} from '@components/organisms/ActionBar';
 import {DiscardDialog} from '@components/organisms/DiscardDialog';
+import {useBottomInset} from '@components/useBottomInset';
 import {type DraftSide, hasEnteredQuantities, isMovementType} from '@domain/count/draft';
 import {findSaveBlocker} from '@domain/count/saveBlocker';
 import {useFormatter} from '@i18n/FormatterContext';
@@ -32,7 +32,7 @@ interface CountFooterProps {
 export function CountFooter({side, fieldFocus, onSideChange}: CountFooterProps) {
   const {t} = useTranslation();
   const formatter = useFormatter();
-  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const isStacked = useIsLargeText();
   const {records} = useCountContext();
   const draft = useDraftSelector(currentDraft => currentDraft);
@@ -47,7 +47,7 @@ export function CountFooter({side, fieldFocus, onSideChange}: CountFooterProps) 
   const caption = <FooterCaption draft={draft} summary={summary} blocker={blocker} />;
 
   return (
-    <KeyboardStickyView offset={{opened: Math.max(insets.bottom, SPACING.gap) - KEYBOARD_PADDING}}>
+    <KeyboardStickyView offset={{opened: bottomInset - KEYBOARD_PADDING}}>
       <ActionBar
         role="group"
         aria-label={t('count.footer.title')}

@@ -1,13 +1,13 @@
-import {useContext} from 'react';
-import {Pressable, TextInput, type TextInputProps, useWindowDimensions} from 'react-native';
+import {Pressable, type TextInputProps, useWindowDimensions} from 'react-native';
 
 import {AppText} from '@components/atoms/AppText';
+import {AppTextInput} from '@components/atoms/AppTextInput';
 import {useOverlayAutoFocus} from '@components/useOverlayAutoFocus';
 import {getNarrowSymbol} from '@domain/money/formatMoney';
-import {createStylesHook, FONTS, ThemeContext, useColors} from '@theme';
+import {MAX_AMOUNT_TEXT_LENGTH} from '@domain/money/parseMoney';
+import {createStylesHook, FONTS} from '@theme';
 
 const MAX_FONT_SIZE = 44;
-const MAX_TEXT_LENGTH = 24;
 const MAX_WIDTH_FRACTION = 0.8;
 const DIGIT_WIDTH_EM = 0.68;
 const SEPARATOR_WIDTH_EM = 0.32;
@@ -26,8 +26,6 @@ interface HeroAmountFieldProps extends TextInputProps {
 
 /** A large, centered amount. The input is as wide as its text, so the symbol stays beside it. */
 export function HeroAmountField({currencyCode, value, ...inputProps}: HeroAmountFieldProps) {
-  const colorScheme = useContext(ThemeContext);
-  const colors = useColors();
   const styles = useStyles();
   const inputRef = useOverlayAutoFocus();
   const maxWidth = useWindowDimensions().width * MAX_WIDTH_FRACTION;
@@ -49,15 +47,13 @@ export function HeroAmountField({currencyCode, value, ...inputProps}: HeroAmount
         style={[styles.symbol, {fontSize}]}>
         {symbol}
       </AppText>
-      <TextInput
+      <AppTextInput
         ref={inputRef}
         allowFontScaling={false}
         inputMode="decimal"
         autoComplete="off"
-        keyboardAppearance={colorScheme}
-        maxLength={MAX_TEXT_LENGTH}
+        maxLength={MAX_AMOUNT_TEXT_LENGTH}
         placeholder={PLACEHOLDER}
-        placeholderTextColor={colors.textSecondary}
         style={[styles.input, {fontSize, width: textWidthEm * fontSize + CURSOR_WIDTH}]}
         value={value}
         {...inputProps}

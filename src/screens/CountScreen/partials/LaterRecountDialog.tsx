@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '@components/atoms/AppText';
 import {Button} from '@components/atoms/Button';
 import {TextButton} from '@components/atoms/TextButton';
-import {Notice} from '@components/molecules/Notice';
+import {ErrorNotice} from '@components/molecules/ErrorNotice';
 import {Dialog} from '@components/organisms/Dialog';
-import {showSuccessToast} from '@components/organisms/ToastHost';
+import {showSuccessToast} from '@components/toast';
 import type {LaterRecount} from '@domain/count/countRecords';
 import type {TransactionType} from '@domain/ledger/transaction';
 import {useFormatter} from '@i18n/FormatterContext';
@@ -44,9 +44,7 @@ export function LaterRecountDialog({recount, draftType, onSave, onClose}: LaterR
           time: formatTime(recount.occurredAt),
         })}
       </AppText>
-      {error && (
-        <Notice tone="negative" icon="alert-circle-outline" message={translateError(error, t)} />
-      )}
+      {error && <ErrorNotice message={translateError(error, t)} />}
       {transaction?.undoBlocker ? (
         <AppText variant="callout" color="textSecondary">
           {t('count.laterRecount.notUndoable')}

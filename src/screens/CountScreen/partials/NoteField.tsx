@@ -1,17 +1,10 @@
-import {useContext} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextInput, View} from 'react-native';
+import {View} from 'react-native';
 
 import {AppText} from '@components/atoms/AppText';
+import {AppTextInput} from '@components/atoms/AppTextInput';
 import {MAX_NOTE_LENGTH} from '@domain/ledger/transaction';
-import {
-  createStylesHook,
-  MAX_FONT_SCALE,
-  RADIUS,
-  ThemeContext,
-  TYPOGRAPHY,
-  useColors,
-} from '@theme';
+import {createStylesHook, MAX_FONT_SCALE, RADIUS, TYPOGRAPHY, useColors} from '@theme';
 
 import {useEditDraft} from '../CountContext';
 
@@ -25,17 +18,15 @@ interface NoteFieldProps {
 
 export function NoteField({note, onFocus, onBlur}: NoteFieldProps) {
   const {t} = useTranslation();
-  const colorScheme = useContext(ThemeContext);
   const colors = useColors();
   const styles = useStyles();
   const editDraft = useEditDraft();
   return (
     <View style={styles.box}>
-      <TextInput
+      <AppTextInput
         autoFocus
         multiline
         aria-label={t('common.note.label')}
-        keyboardAppearance={colorScheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE.compact}
         placeholder={t('common.note.add')}
         placeholderTextColor={colors.onPrimarySecondary}

@@ -1,7 +1,5 @@
-import {type Ref, useContext} from 'react';
-import {TextInput, type TextInputProps} from 'react-native';
-
-import {createStylesHook, FONTS, MAX_FONT_SCALE, ThemeContext, useColors} from '@theme';
+import {AppTextInput, type AppTextInputProps} from '@components/atoms/AppTextInput';
+import {createStylesHook, FONTS} from '@theme';
 
 import {STEPPER_HEIGHT} from './StepperButton';
 
@@ -9,26 +7,20 @@ const MAX_TEXT_LENGTH = 12;
 // More digits than this fit between the steppers of a 320-point screen only in a smaller font.
 const MAX_FULL_SIZE_LENGTH = 3;
 
-interface QuantityFieldProps extends TextInputProps {
+interface QuantityFieldProps extends AppTextInputProps {
   value: string;
   placeholder: string;
   isInvalid: boolean;
-  ref: Ref<TextInput>;
 }
 
 export function QuantityField({value, placeholder, isInvalid, ...inputProps}: QuantityFieldProps) {
-  const colorScheme = useContext(ThemeContext);
-  const colors = useColors();
   const styles = useStyles();
   return (
-    <TextInput
+    <AppTextInput
       inputMode="numeric"
       autoComplete="off"
-      keyboardAppearance={colorScheme}
-      maxFontSizeMultiplier={MAX_FONT_SCALE.default}
       maxLength={MAX_TEXT_LENGTH}
       placeholder={placeholder}
-      placeholderTextColor={colors.textSecondary}
       value={value}
       style={[
         styles.input,

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@components/atoms/Button';
-import {IconTile} from '@components/atoms/IconTile';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {useCountShortcut} from '@navigation/useCountShortcut';
 
@@ -10,7 +9,8 @@ export function NoEntries() {
   const countShortcut = useCountShortcut();
   return (
     <EmptyState
-      illustration={<IconTile icon="history" tint="indigo" size={96} />}
+      icon="history"
+      tint="indigo"
       title={t('history.empty.title')}
       message={t('history.empty.message')}>
       <Button icon="plus" {...countShortcut} />
@@ -22,7 +22,8 @@ export function NoMatches({onClear}: {onClear(): void}) {
   const {t} = useTranslation();
   return (
     <EmptyState
-      illustration={<IconTile icon="magnify" tint="indigo" size={76} />}
+      icon="magnify"
+      tint="indigo"
       title={t('history.noMatch.title')}
       message={t('history.noMatch.message')}>
       <Button label={t('history.filters.clear')} onPress={onClear} />

@@ -4,13 +4,13 @@ import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 
 import {Chip} from '@components/atoms/Chip';
 import {OptionSheet} from '@components/organisms/OptionSheet';
+import {TYPE_TILES} from '@components/typeTiles';
 import {TRANSACTION_TYPES, type TransactionType} from '@domain/ledger/transaction';
 import {useFormatter} from '@i18n/FormatterContext';
 import {getContainerName} from '@i18n/transactionText';
 import {SIZES, SPACING} from '@theme';
 
 import {describePeriod} from '../mappers';
-import {TYPE_TILES} from '../typeTiles';
 import type {HistoryScreenState} from '../useHistoryScreen';
 import {PeriodSheet} from './PeriodSheet';
 

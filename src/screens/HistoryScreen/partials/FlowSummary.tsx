@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {Amount} from '@components/atoms/Amount';
 import {AppText} from '@components/atoms/AppText';
 import {TextButton} from '@components/atoms/TextButton';
+import {ErrorNotice} from '@components/molecules/ErrorNotice';
 import {ListCard} from '@components/molecules/ListCard';
-import {Notice} from '@components/molecules/Notice';
 import {countTransactions, type FlowTotal} from '@domain/history/history';
 import {useFormatter} from '@i18n/FormatterContext';
 import {type ColorName, SIZES, SPACING, useIsLargeText} from '@theme';
@@ -60,9 +60,7 @@ export function FlowSummary({query, onClear}: FlowSummaryProps) {
   if (query.isError) {
     return (
       <View style={styles.error}>
-        <Notice
-          tone="negative"
-          icon="alert-circle-outline"
+        <ErrorNotice
           message={t('history.totals.failed')}
           actions={[{label: t('common.retry'), onPress: query.refetch}]}
         />

@@ -8,12 +8,12 @@ import {AppText} from '@components/atoms/AppText';
 import {IconTile} from '@components/atoms/IconTile';
 import {TextButton} from '@components/atoms/TextButton';
 import {Touchable} from '@components/atoms/Touchable';
+import {TYPE_TILES} from '@components/typeTiles';
 import type {HistoryEntry} from '@domain/history/history';
 import type {ContainerSummary} from '@domain/ledger/container';
 import {useFormatter} from '@i18n/FormatterContext';
 import {SPACING, useIsLargeText} from '@theme';
 
-import {TYPE_TILES} from '../typeTiles';
 import {useEntryText} from '../useEntryText';
 
 // A longer amount would leave no room for the title on a small phone.

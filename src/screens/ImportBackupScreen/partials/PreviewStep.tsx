@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '@components/atoms/Button';
 import {TextButton} from '@components/atoms/TextButton';
+import {ErrorNotice} from '@components/molecules/ErrorNotice';
 import {IntroCard} from '@components/molecules/IntroCard';
-import {Notice} from '@components/molecules/Notice';
 import {BackupSummaryList} from '@components/organisms/BackupSummaryList';
 import {ScrollContent} from '@components/templates/ScrollContent';
 import type {ErrorPayload} from '@domain/AppError';
@@ -32,9 +32,7 @@ export function PreviewStep({summary, target, error, onConfirm, onDiscardFile}: 
   return (
     <ScrollContent>
       {error && (
-        <Notice
-          tone="negative"
-          icon="alert-circle-outline"
+        <ErrorNotice
           title={t('backup.import.failedTitle')}
           message={translateError(error, t)}
           actions={

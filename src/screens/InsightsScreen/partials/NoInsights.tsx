@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@components/atoms/Button';
-import {IconTile} from '@components/atoms/IconTile';
 import {EmptyState} from '@components/molecules/EmptyState';
 import {useCountShortcut} from '@navigation/useCountShortcut';
 
@@ -10,10 +9,11 @@ export function NoInsights() {
   const countShortcut = useCountShortcut();
   return (
     <EmptyState
-      illustration={<IconTile icon="chart-line" tint="indigo" size={76} />}
+      icon="chart-line"
+      tint="indigo"
       title={t('insights.empty.title')}
       message={t('insights.empty.message')}>
-      <Button {...countShortcut} />
+      <Button icon="plus" {...countShortcut} />
     </EmptyState>
   );
 }

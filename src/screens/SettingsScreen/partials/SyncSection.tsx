@@ -2,9 +2,9 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {Toggle} from '@components/atoms/Toggle';
+import {ErrorNotice} from '@components/molecules/ErrorNotice';
 import {ListCard} from '@components/molecules/ListCard';
 import {ListRow} from '@components/molecules/ListRow';
-import {Notice} from '@components/molecules/Notice';
 import {Section} from '@components/molecules/Section';
 import {useSyncStatus} from '@hooks/useSyncStatus';
 import {useSyncToggle} from '@hooks/useSyncToggle';
@@ -13,14 +13,9 @@ import {useGetSyncOverviewQuery} from '@store/endpoints/syncEndpoints';
 function SyncRows({isLoading}: {isLoading: boolean}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {connection, status, icon, title, lastSyncText} = useSyncStatus();
+  const {connection, status, icon, summary, lastSyncText} = useSyncStatus();
   const {isEnabling, toggleSync} = useSyncToggle();
-  const subtitles = {
-    off: title,
-    syncing: title,
-    idle: `${title} · ${lastSyncText}`,
-    error: `${t('sync.notSynced')} · ${title}`,
-  };
+  const statusText = status === 'idle' ? `${summary} · ${lastSyncText}` : summary;
 
   return (
     <ListCard>
@@ -28,7 +23,7 @@ function SyncRows({isLoading}: {isLoading: boolean}) {
         icon={icon}
         tint={status === 'error' ? 'amber' : 'teal'}
         title={t('sync.toggle')}
-        subtitle={isEnabling ? t('sync.connecting') : subtitles[status]}
+        subtitle={isEnabling ? t('sync.connecting') : statusText}
         subtitleColor={status === 'error' ? 'warning' : 'textSecondary'}
         accessory={
           <Toggle
@@ -65,9 +60,7 @@ export function SyncSection() {
   return (
     <Section title={t('sync.title')}>
       {isError ? (
-        <Notice
-          tone="negative"
-          icon="alert-circle-outline"
+        <ErrorNotice
           message={t('sync.loadFailed')}
           actions={[{label: t('common.retry'), onPress: () => refetch()}]}
         />

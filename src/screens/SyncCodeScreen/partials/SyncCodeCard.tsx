@@ -4,11 +4,9 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 import {AppText} from '@components/atoms/AppText';
 import {Button} from '@components/atoms/Button';
 import {HeroCard} from '@components/molecules/HeroCard';
-import {showErrorToast} from '@components/organisms/ToastHost';
-import {toErrorPayload} from '@domain/AppError';
 import {formatSyncCode} from '@domain/sync/syncCode';
 import type {SyncConnection} from '@domain/sync/syncStatus';
-import {translateError} from '@i18n/translateError';
+import {useErrorToast} from '@hooks/useErrorToast';
 import {usePlatform} from '@platform/PlatformContext';
 
 const MAX_FONT_SIZE = 24;
@@ -19,6 +17,7 @@ const CODE_WIDTH_EM = 13.6;
 
 export function SyncCodeCard({connection}: {connection: SyncConnection}) {
   const {t} = useTranslation();
+  const showError = useErrorToast();
   const {fileAccess} = usePlatform();
   const {width} = useWindowDimensions();
   const fontSize = Math.min(MAX_FONT_SIZE, (width - HORIZONTAL_INSET) / CODE_WIDTH_EM);
@@ -30,7 +29,7 @@ export function SyncCodeCard({connection}: {connection: SyncConnection}) {
         t('sync.code.sharedText', {syncCode, serverUrl: connection.serverUrl}),
       );
     } catch (error) {
-      showErrorToast(translateError(toErrorPayload(error), t));
+      showError(error);
     }
   }
 

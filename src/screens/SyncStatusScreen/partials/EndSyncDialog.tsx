@@ -2,8 +2,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {ConfirmDialog} from '@components/organisms/ConfirmDialog';
-import {showSuccessToast} from '@components/organisms/ToastHost';
 import {TypedConfirmDialog} from '@components/organisms/TypedConfirmDialog';
+import {showSuccessToast} from '@components/toast';
 import {type ErrorPayload, toErrorPayload} from '@domain/AppError';
 import {useAppDispatch} from '@store/hooks';
 import {deleteSyncAccount, disconnectDevice} from '@store/syncThunks';

@@ -8,9 +8,8 @@ import {ConfirmDialog} from '@components/organisms/ConfirmDialog';
 import {findSupersedingRecount} from '@domain/count/countRecords';
 import type {TransactionDetail} from '@domain/history/history';
 import {useFormatter} from '@i18n/FormatterContext';
+import type {CountParams} from '@navigation/routes/countRoutes';
 import {useGetContainerQuery} from '@store/endpoints/containerEndpoints';
-
-import type {CountParams} from '../countParams';
 
 interface ReverseButtonProps {
   transaction: TransactionDetail;

@@ -1,6 +1,7 @@
-import type {IconName} from '@components/atoms/Icon';
 import type {TransactionType} from '@domain/ledger/transaction';
 import type {TintName} from '@theme';
+
+import type {IconName} from './atoms/Icon';
 
 export const TYPE_TILES: Record<TransactionType, {icon: IconName; tint: TintName}> = {
   add: {icon: 'plus', tint: 'green'},
