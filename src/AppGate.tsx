@@ -1,17 +1,18 @@
 import type {ReactNode} from 'react';
 
+import {PrivacyCoverContext} from '@components/LockContext';
 import {ErrorBoundary} from '@components/organisms/ErrorBoundary';
-import {OverlaysHiddenContext} from '@components/organisms/ModalOverlay';
 import {ToastHost} from '@components/organisms/ToastHost';
 import {QueryContent} from '@components/templates/QueryContent';
 import {useRelock} from '@hooks/useRelock';
 import {useSettings, useSettingsQuery} from '@hooks/useSettings';
 import {CrashScreen} from '@screens/CrashScreen/CrashScreen';
-import {LockGate} from '@screens/LockScreen/LockGate';
-import {PrivacyCover} from '@screens/LockScreen/PrivacyCover';
 import {RecoveryScreen} from '@screens/RecoveryScreen/RecoveryScreen';
 import {useOpenDatabaseQuery} from '@store/endpoints/storageEndpoints';
 import {useAppSelector} from '@store/hooks';
+
+import {LockGate} from './LockGate';
+import {PrivacyCover} from './PrivacyCover';
 
 function DatabaseGate({children}: {children: ReactNode}) {
   const {error, isFetching, refetch} = useOpenDatabaseQuery();
@@ -36,12 +37,12 @@ export function AppGate({children}: {children: ReactNode}) {
   const isCovered = hasLock && backgroundedAt !== null;
 
   return (
-    <OverlaysHiddenContext value={isCovered}>
+    <PrivacyCoverContext value={isCovered}>
       <ErrorBoundary FallbackComponent={CrashScreen}>
         <DatabaseGate>{children}</DatabaseGate>
       </ErrorBoundary>
       {(!hasLock || isAuthenticated) && <ToastHost />}
       {isCovered && <PrivacyCover />}
-    </OverlaysHiddenContext>
+    </PrivacyCoverContext>
   );
 }

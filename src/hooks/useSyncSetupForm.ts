@@ -36,21 +36,23 @@ export function useSyncSetupForm(mode: SetupMode) {
     }
   }
 
-  /** The handler validates the fields, then calls `submitInput` and shows its error, if any. */
-  function createSubmitHandler(submitInput: (input: SyncAccountInput) => Promise<void>) {
-    const submitForm = handleSubmit(input => {
+  /** Validates the fields, then calls `submitInput` and shows its error, if any. */
+  async function submitForm(submitInput: (input: SyncAccountInput) => Promise<void>) {
+    // The keyboard's return key stays enabled during a submission.
+    if (formState.isSubmitting) {
+      return;
+    }
+    await handleSubmit(input => {
       Keyboard.dismiss();
       return submitInput(input).catch(showSubmitError);
-    });
-    // The keyboard's return key stays enabled during a submission.
-    return () => (formState.isSubmitting ? undefined : submitForm());
+    })();
   }
 
   return {
     control,
     discardPrompt,
     isSubmitting: formState.isSubmitting,
-    createSubmitHandler,
+    submitForm,
     leaveScreen,
     setFocus,
   };

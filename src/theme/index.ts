@@ -1,4 +1,6 @@
 export * from './colors';
+export * from './createStylesHook';
 export * from './metrics';
 export * from './ThemeContext';
 export * from './typography';
+export * from './useIsLargeText';

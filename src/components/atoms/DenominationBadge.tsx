@@ -17,8 +17,11 @@ function getDenominationTint({currencyCode, kind, valueMinor}: FaceValue): TintN
   if (kind === 'coin') {
     return valueMinor <= (coins.at(-1) ?? 0) ? 'copper' : 'silver';
   }
-  // A custom bill has index -1.
   const index = [...bills, ...uncommonBills].indexOf(valueMinor);
+  const isCustom = index === -1;
+  if (isCustom) {
+    return 'silver';
+  }
   return BILL_TINTS[index % BILL_TINTS.length] ?? 'silver';
 }
 

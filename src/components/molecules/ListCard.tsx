@@ -1,20 +1,8 @@
-import {Children, Fragment, isValidElement, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Card} from '../atoms/Card';
-import {Divider} from '../atoms/Divider';
-
-/** Renders its children with a divider between each two. */
-export function DividedList({children}: {children: ReactNode}) {
-  return Children.toArray(children)
-    .filter(isValidElement)
-    .map((child, index) => (
-      <Fragment key={child.key}>
-        {index > 0 && <Divider />}
-        {child}
-      </Fragment>
-    ));
-}
+import {DividedList} from './DividedList';
 
 export function ListCard({children}: {children: ReactNode}) {
   return (

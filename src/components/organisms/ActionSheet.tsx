@@ -1,4 +1,4 @@
-import {DividedList} from '../molecules/ListCard';
+import {DividedList} from '../molecules/DividedList';
 import {ListRow, type ListRowProps} from '../molecules/ListRow';
 import {BottomSheet} from './BottomSheet';
 

@@ -1,4 +1,3 @@
-import type {TFunction} from 'i18next';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
@@ -6,8 +5,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {CURRENCY_CODES} from '@domain/money/currencyCatalog';
 import {getNarrowSymbol} from '@domain/money/formatMoney';
-import {normalizeSearchText} from '@domain/searchText';
 import {getCurrencyName} from '@i18n/getCurrencyName';
+import {searchCurrencies} from '@i18n/searchCurrencies';
 import {SPACING} from '@theme';
 
 import {AppText} from '../atoms/AppText';
@@ -15,19 +14,6 @@ import {Divider} from '../atoms/Divider';
 import {OptionRow} from '../molecules/OptionRow';
 import {SearchField} from '../molecules/SearchField';
 import {BottomSheet} from './BottomSheet';
-
-/** Matches every word of the query. A currency whose code starts with the query comes first. */
-function searchCurrencies(currencyCodes: string[], query: string, t: TFunction): string[] {
-  const searchText = normalizeSearchText(query);
-  const matches = currencyCodes.filter(code => {
-    const text = normalizeSearchText(
-      `${code} ${getCurrencyName(code, t)} ${getNarrowSymbol(code)}`,
-    );
-    return searchText.split(' ').every(word => text.includes(word));
-  });
-  const codeMatches = matches.filter(code => code.toLowerCase().startsWith(searchText));
-  return [...new Set([...codeMatches, ...matches])];
-}
 
 interface CurrencyPickerSheetProps {
   selectedCode: string;

@@ -7,8 +7,8 @@ import {usePlatform} from '@platform/PlatformContext';
 import {SPACING, ThemeContext, useColors} from '@theme';
 
 import {Button} from '../atoms/Button';
+import {useIsAppLocked} from '../LockContext';
 import {BottomSheet} from './BottomSheet';
-import {OverlaysBlockedContext} from './ModalOverlay';
 
 interface DateTimePromptProps {
   title: string;
@@ -24,7 +24,7 @@ function SystemDialog({
   onSelect,
   onClose,
 }: DateTimePromptProps & {openDialog(options: DateTimePickerOptions): Promise<Date | null>}) {
-  const isLocked = useContext(OverlaysBlockedContext);
+  const isLocked = useIsAppLocked();
   // The system's dialog stays above the lock screen, where it must change nothing.
   const handleResult = useEffectEvent((date: Date | null) => {
     onClose();

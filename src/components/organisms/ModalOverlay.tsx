@@ -1,4 +1,4 @@
-import {createContext, type ReactNode, useContext, useEffect} from 'react';
+import {type ReactNode, useContext, useEffect} from 'react';
 import {Modal, Pressable, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
@@ -7,18 +7,14 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {createStylesHook, SPACING} from '@theme';
 
+import {PrivacyCoverContext, useIsAppLocked} from '../LockContext';
+
 export const OVERLAY_ANIMATION_MS = 180;
 
 /** iOS cannot dismiss a modal that is presenting a share sheet, so the modal must close first. */
 export function waitForOverlayDismissal(): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, OVERLAY_ANIMATION_MS));
 }
-
-/** True while the app is locked. A native modal would otherwise stay above the lock screen. */
-export const OverlaysBlockedContext = createContext(false);
-
-/** True in the background with a lock set. An overlay keeps its state then, but is not drawn. */
-export const OverlaysHiddenContext = createContext(false);
 
 interface ModalOverlayProps {
   label: string;
@@ -31,16 +27,17 @@ interface ModalOverlayProps {
 export function ModalOverlay({label, position, onClose, children}: ModalOverlayProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isBlocked = useContext(OverlaysBlockedContext);
-  const isHidden = useContext(OverlaysHiddenContext);
+  const isAppLocked = useIsAppLocked();
+  const isCovered = useContext(PrivacyCoverContext);
 
+  // A native modal would stay above the lock screen.
   useEffect(() => {
-    if (isBlocked) {
+    if (isAppLocked) {
       onClose();
     }
-  }, [isBlocked, onClose]);
+  }, [isAppLocked, onClose]);
 
-  if (isBlocked) {
+  if (isAppLocked) {
     return null;
   }
   // iOS cannot present a modal while another one animates out, so only the content animates.
@@ -53,7 +50,7 @@ export function ModalOverlay({label, position, onClose, children}: ModalOverlayP
       aria-label={label}
       onRequestClose={() => onClose()}>
       <Animated.View entering={FadeIn.duration(OVERLAY_ANIMATION_MS)} style={styles.scrim} />
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, isHidden && styles.hidden]}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, isCovered && styles.hidden]}>
         <GestureHandlerRootView
           style={[styles.fill, styles[position], {paddingTop: insets.top + SPACING.gap}]}
           onAccessibilityEscape={onClose}>

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
-import {DividedList} from '../molecules/ListCard';
+import {DividedList} from '../molecules/DividedList';
 import type {ListRowProps} from '../molecules/ListRow';
 import {OptionRow} from '../molecules/OptionRow';
 import {BottomSheet} from './BottomSheet';

@@ -6,9 +6,9 @@ import type {LockMode} from '@domain/settings';
 import {useErrorToast} from '@hooks/useErrorToast';
 import {useSettings} from '@hooks/useSettings';
 import type {ScreenProps} from '@navigation/types';
-import {BiometricPrompt} from '@screens/LockScreen/partials/BiometricPrompt';
-import {NewPinPrompt} from '@screens/LockScreen/partials/NewPinPrompt';
-import {PinPrompt} from '@screens/LockScreen/partials/PinPrompt';
+import {BiometricPrompt} from '@screens/authentication/BiometricPrompt';
+import {NewPinPrompt} from '@screens/authentication/NewPinPrompt';
+import {PinPrompt} from '@screens/authentication/PinPrompt';
 import {useSetLockModeMutation} from '@store/endpoints/lockEndpoints';
 
 /** Asks for the current lock, if there is one, and then sets up `targetMode`. */

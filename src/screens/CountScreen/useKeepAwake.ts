@@ -1,14 +1,14 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useContext, useEffect} from 'react';
+import {useEffect} from 'react';
 
-import {OverlaysBlockedContext} from '@components/organisms/ModalOverlay';
+import {useIsAppLocked} from '@components/LockContext';
 import {usePlatform} from '@platform/PlatformContext';
 
 /** Keeps the display on while the screen is focused and the app is unlocked. */
 export function useKeepAwake(): void {
   const {keepAwake} = usePlatform();
   const isFocused = useIsFocused();
-  const isLocked = useContext(OverlaysBlockedContext);
+  const isLocked = useIsAppLocked();
 
   useEffect(() => {
     if (!isFocused || isLocked) {

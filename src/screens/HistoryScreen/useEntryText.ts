@@ -24,9 +24,9 @@ export function useEntryText(
   const status = entry.undone && t('history.undone');
   const containerText = describeContainers(entry, containers, viewedContainerId, t);
   const time = formatTime(entry.occurredAt);
-  const hasRoomForTime = viewedContainerId !== null || (entry.type !== 'transfer' && !entry.undone);
+  const isTimeShown = viewedContainerId !== null || (entry.type !== 'transfer' && !entry.undone);
 
-  const subtitleParts = [status, containerText, hasRoomForTime && time];
+  const subtitleParts = [status, containerText, isTimeShown && time];
   const labelParts = [
     title,
     describeAmount(amountMinor, currencyCode, {hasPlusSign}),

@@ -24,8 +24,8 @@ interface ImportBackupFlowProps {
  */
 export function ImportBackupFlow({onClose, onImportingChange}: ImportBackupFlowProps) {
   const {t} = useTranslation();
-  const flow = useImportBackup();
-  const {step, progress, error} = flow;
+  const importState = useImportBackup();
+  const {step, progress, error} = importState;
   const isImporting = step.name === 'preview' && progress !== null;
 
   useEffect(() => {
@@ -47,16 +47,16 @@ export function ImportBackupFlow({onClose, onImportingChange}: ImportBackupFlowP
   return (
     <StackScreen title={t('backup.import.title')} onBack={onClose}>
       {step.name === 'file' && (
-        <FileStep progress={progress} error={error} onChoose={flow.chooseFile} />
+        <FileStep progress={progress} error={error} onChoose={importState.chooseFile} />
       )}
       {step.name === 'passphrase' && (
         <PassphraseStep
           fileName={step.backup.fileName}
           progress={progress}
           error={error}
-          onEdit={flow.clearError}
-          onSubmit={passphrase => flow.submitPassphrase(step.backup, passphrase)}
-          onDiscardFile={flow.discardFile}
+          onEdit={importState.clearError}
+          onSubmit={passphrase => importState.submitPassphrase(step.backup, passphrase)}
+          onDiscardFile={importState.discardFile}
         />
       )}
       {step.name === 'preview' && (
@@ -64,8 +64,8 @@ export function ImportBackupFlow({onClose, onImportingChange}: ImportBackupFlowP
           summary={summarizeBackup(step.contents)}
           target={step.target}
           error={error}
-          onConfirm={shouldDisconnect => flow.confirmImport(step.contents, shouldDisconnect)}
-          onDiscardFile={flow.discardFile}
+          onConfirm={shouldDisconnect => importState.confirmImport(step.contents, shouldDisconnect)}
+          onDiscardFile={importState.discardFile}
         />
       )}
     </StackScreen>

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '@components/toast';
 import {type ErrorPayload, toErrorPayload} from '@domain/AppError';
 import type {BackupContents, ImportTarget, PickedBackup} from '@domain/backup/backup';
-import {InvalidBackupContentsError} from '@domain/backup/errors';
 import {importBackup, pickBackup, prepareImport} from '@store/backupThunks';
 import {useAppDispatch} from '@store/hooks';
 
@@ -27,8 +26,9 @@ export function useImportBackup() {
     try {
       await task();
     } catch (taskError) {
-      setError(toErrorPayload(taskError));
-      if (taskError instanceof InvalidBackupContentsError) {
+      const payload = toErrorPayload(taskError);
+      setError(payload);
+      if (payload.code === 'backupContentsInvalid') {
         setStep({name: 'file'});
       }
     } finally {

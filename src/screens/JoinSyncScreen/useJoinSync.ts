@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {showSuccessToast} from '@components/toast';
 import type {JoinPreview, JoinStrategy} from '@domain/sync/joinPreview';
+import type {SyncAccountInput} from '@domain/sync/syncCode';
 import {useSyncSetupForm} from '@hooks/useSyncSetupForm';
 import {useAppDispatch} from '@store/hooks';
 import {completeJoin, prepareJoin} from '@store/syncThunks';
@@ -26,21 +27,20 @@ export function useJoinSync() {
     showSuccessToast(t('sync.join.done'));
   }
 
-  const submitCredentials = form.createSubmitHandler(async input => {
+  async function connectDevice(input: SyncAccountInput) {
     const joinPreview = await dispatch(prepareJoin(input));
     if (joinPreview.isChoiceRequired) {
       setPreview(joinPreview);
     } else {
       await joinWithStrategy('keepBoth');
     }
-  });
+  }
 
   return {
     form,
     /** Null until the user has to choose a `JoinStrategy`. */
     preview,
-    submitCredentials,
-    submitStrategy: (strategy: JoinStrategy) =>
-      form.createSubmitHandler(() => joinWithStrategy(strategy))(),
+    submitCredentials: () => form.submitForm(connectDevice),
+    submitStrategy: (strategy: JoinStrategy) => form.submitForm(() => joinWithStrategy(strategy)),
   };
 }

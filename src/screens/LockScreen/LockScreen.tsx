@@ -5,11 +5,10 @@ import {BackHandler, Keyboard} from 'react-native';
 import {Button} from '@components/atoms/Button';
 import type {LockMode} from '@domain/settings';
 import {useAndroidBack} from '@hooks/useAndroidBack';
-
-import {BiometricPrompt} from './partials/BiometricPrompt';
-import {LockLayout} from './partials/LockLayout';
-import {NewPinPrompt} from './partials/NewPinPrompt';
-import {PinPrompt} from './partials/PinPrompt';
+import {BiometricPrompt} from '@screens/authentication/BiometricPrompt';
+import {LockLayout} from '@screens/authentication/LockLayout';
+import {NewPinPrompt} from '@screens/authentication/NewPinPrompt';
+import {PinPrompt} from '@screens/authentication/PinPrompt';
 
 interface LockScreenProps {
   lockMode: Exclude<LockMode, 'none'>;

@@ -5,9 +5,8 @@ import {Button} from '@components/atoms/Button';
 import {ErrorNotice} from '@components/molecules/ErrorNotice';
 import {MessageScreen} from '@components/templates/MessageScreen';
 import {useAndroidBack} from '@hooks/useAndroidBack';
+import {EraseRecordsButton} from '@screens/authentication/EraseRecordsButton';
 import {ImportBackupFlow} from '@screens/ImportBackupScreen/ImportBackupFlow';
-
-import {EraseRecordsButton} from './EraseRecordsButton';
 
 interface RecoveryScreenProps {
   error: {code?: string};

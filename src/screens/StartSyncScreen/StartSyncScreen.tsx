@@ -8,6 +8,7 @@ import {ServerAddressField} from '@components/molecules/ServerAddressField';
 import {DiscardDialog} from '@components/organisms/DiscardDialog';
 import {ScrollContent} from '@components/templates/ScrollContent';
 import {StackScreen} from '@components/templates/StackScreen';
+import type {SyncAccountInput} from '@domain/sync/syncCode';
 import {useSyncSetupForm} from '@hooks/useSyncSetupForm';
 import {useTextFieldProps} from '@hooks/useTextFieldProps';
 import type {ScreenProps} from '@navigation/types';
@@ -22,10 +23,12 @@ export function StartSyncScreen({navigation}: ScreenProps<'StartSync'>) {
   const confirmationProps = useTextFieldProps(form.control, 'confirmation');
   const serverUrlProps = useTextFieldProps(form.control, 'serverUrl');
 
-  const submitForm = form.createSubmitHandler(async ({serverUrl, syncKey}) => {
+  async function createAccount({serverUrl, syncKey}: SyncAccountInput) {
     await dispatch(startSync({serverUrl, syncKey}));
     form.leaveScreen(StackActions.replace('SyncCode', {purpose: 'save'}));
-  });
+  }
+
+  const submitForm = () => form.submitForm(createAccount);
 
   return (
     <StackScreen title={t('sync.start.title')} backKind="cancel" onBack={navigation.goBack}>

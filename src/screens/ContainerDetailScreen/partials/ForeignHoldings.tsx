@@ -7,7 +7,7 @@ import {useFormatter} from '@i18n/FormatterContext';
 
 import {HoldingsTable} from './HoldingsTable';
 
-/** Cash in another currency than the container's, which only a sync conflict causes. */
+/** Cash in a currency other than the container's, which only a sync conflict causes. */
 export function ForeignHoldings({
   container,
   total,

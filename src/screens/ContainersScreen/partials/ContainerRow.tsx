@@ -40,7 +40,7 @@ function ContainerRowContent({container, index, rowCount, onMove}: ContainerRowP
   const isInline = !isLargeText && amountText.length <= MAX_INLINE_AMOUNT_LENGTH;
   const totals = [container, ...container.foreignTotals];
   const status = container.hasShortfall ? t('containers.needsRecount') : goal?.label;
-  const label = [
+  const labelParts = [
     container.name,
     ...totals.map(total => describeAmount(total.totalMinor, total.currencyCode)),
     status,
@@ -63,7 +63,7 @@ function ContainerRowContent({container, index, rowCount, onMove}: ContainerRowP
   return (
     <View style={[styles.background, index === 0 && styles.firstRow]}>
       <Touchable
-        aria-label={label.filter(Boolean).join(', ')}
+        aria-label={labelParts.filter(Boolean).join(', ')}
         accessibilityActions={moveActions}
         style={styles.row}
         onAccessibilityAction={handleAccessibilityAction}

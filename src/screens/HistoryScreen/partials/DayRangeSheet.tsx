@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {Button} from '@components/atoms/Button';
-import {DividedList} from '@components/molecules/ListCard';
+import {DividedList} from '@components/molecules/DividedList';
 import {ListRow} from '@components/molecules/ListRow';
 import {BottomSheet} from '@components/organisms/BottomSheet';
 import {DateTimePrompt} from '@components/organisms/DateTimePrompt';

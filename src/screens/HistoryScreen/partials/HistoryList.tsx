@@ -46,7 +46,7 @@ export function HistoryList({
   const items = useMemo(() => toListItems(pages), [pages]);
   const {requestUndo, undoPrompt} = useUndoConfirmation(containers);
 
-  // onStartReached does not fire again when sync adds a page above a list that rests at its start.
+  // onStartReached does not fire again when sync adds a page above a list scrolled to offset 0.
   useEffect(() => {
     if (hasPreviousPage && listRef.current?.getFirstVisibleIndex() === 0) {
       fetchPreviousPage();

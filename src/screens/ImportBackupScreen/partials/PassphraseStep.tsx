@@ -1,12 +1,12 @@
-import {useContext, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '@components/atoms/Button';
 import {TextButton} from '@components/atoms/TextButton';
+import {useIsAppLocked} from '@components/LockContext';
 import {IntroCard} from '@components/molecules/IntroCard';
 import {ProgressIndicator} from '@components/molecules/ProgressIndicator';
 import {SecretField} from '@components/molecules/SecretField';
-import {OverlaysBlockedContext} from '@components/organisms/ModalOverlay';
 import {ScrollContent} from '@components/templates/ScrollContent';
 import type {ErrorPayload} from '@domain/AppError';
 import {translateError} from '@i18n/translateError';
@@ -31,7 +31,7 @@ export function PassphraseStep({
 }: PassphraseStepProps) {
   const {t} = useTranslation();
   const [passphrase, setPassphrase] = useState('');
-  const isAppLocked = useContext(OverlaysBlockedContext);
+  const isAppLocked = useIsAppLocked();
   const isIdle = progress === null;
   return (
     <ScrollContent

@@ -4,7 +4,7 @@ import {LineChart} from 'react-native-gifted-charts';
 import {useColors} from '@theme';
 
 import {toHeightFractions} from '../mappers';
-import {BARE_PLOT_PROPS, PLOT_TOP_PADDING} from './chartProps';
+import {BARE_PLOT_PROPS, PLOT_TOP_PADDING} from './chartStyle';
 
 const PLOT_HEIGHT = 68;
 const MARKER_RADIUS = 4.5;

@@ -1,7 +1,8 @@
 import {type ReactNode, useRef, useState} from 'react';
 import {type GestureResponderEvent, StyleSheet, View} from 'react-native';
 
-import {type ChartProps, HIDDEN_FROM_SCREEN_READER} from './chartProps';
+import type {ChartProps} from './chartProps';
+import {HIDDEN_FROM_SCREEN_READER} from './chartStyle';
 import {ChartTooltip, type ChartValue} from './ChartTooltip';
 
 const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];

@@ -17,7 +17,7 @@ import {ChartSummary} from './ChartSummary';
 import {FlowPlot} from './FlowPlot';
 import {LegendSwatch} from './LegendSwatch';
 
-interface FlowTotalProps {
+interface FlowLegendItemProps {
   label: string;
   color: string;
   amountMinor: number;
@@ -25,7 +25,13 @@ interface FlowTotalProps {
   isTooltipVisible: boolean;
 }
 
-function FlowTotal({label, color, amountMinor, currencyCode, isTooltipVisible}: FlowTotalProps) {
+function FlowLegendItem({
+  label,
+  color,
+  amountMinor,
+  currencyCode,
+  isTooltipVisible,
+}: FlowLegendItemProps) {
   const {describeAmount} = useFormatter();
   return (
     <ChartSummary
@@ -51,14 +57,14 @@ export function FlowCard({insights, selectedIndex, onSelect}: ChartProps) {
       title={t('insights.flow.title')}
       accessory={
         <View style={styles.legend}>
-          <FlowTotal
+          <FlowLegendItem
             label={t('insights.flow.in')}
             color={GRAPHIC_COLORS.green}
             isTooltipVisible={selectedIndex !== null}
             amountMinor={inMinor}
             currencyCode={currencyCode}
           />
-          <FlowTotal
+          <FlowLegendItem
             label={t('insights.flow.out')}
             color={colors.chartOutflow}
             isTooltipVisible={selectedIndex !== null}

@@ -3,7 +3,7 @@ import {StyleSheet, View, type ViewStyle} from 'react-native';
 import type {FlowBucket} from '@domain/insights/flows';
 import {GRAPHIC_COLORS, useColors} from '@theme';
 
-import {getFillColor, PLOT_TOP_PADDING} from './chartProps';
+import {getFillColor, PLOT_TOP_PADDING} from './chartStyle';
 
 const PLOT_HEIGHT = 92;
 const MAX_BAR_WIDTH = 14;

@@ -19,7 +19,7 @@ interface Selection {
 }
 
 /** At most one chart has a selection. Pressing outside the charts or leaving the tab clears it. */
-export const InsightsCharts = memo(({insights}: {insights: Insights}) => {
+function InsightsChartsContent({insights}: {insights: Insights}) {
   const [selection, setSelection] = useState<Selection | null>(null);
   useFocusEffect(useCallback(() => () => setSelection(null), []));
 
@@ -44,7 +44,9 @@ export const InsightsCharts = memo(({insights}: {insights: Insights}) => {
       </View>
     </TabScrollContent>
   );
-});
+}
+
+export const InsightsCharts = memo(InsightsChartsContent);
 
 const styles = StyleSheet.create({
   cards: {gap: SPACING.gap},

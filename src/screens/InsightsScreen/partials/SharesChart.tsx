@@ -8,7 +8,8 @@ import {type Colors, GRAPHIC_COLORS, SPACING, useColors, useIsLargeText} from '@
 
 import {type Slice, toSlices} from '../mappers';
 import {useShareFormatter} from '../useShareFormatter';
-import {type ChartProps, getFillColor, HIDDEN_FROM_SCREEN_READER} from './chartProps';
+import type {ChartProps} from './chartProps';
+import {getFillColor, HIDDEN_FROM_SCREEN_READER} from './chartStyle';
 import {ChartTooltip} from './ChartTooltip';
 import {LegendSwatch} from './LegendSwatch';
 

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {DividedList} from '@components/molecules/ListCard';
+import {DividedList} from '@components/molecules/DividedList';
 import {ListRow} from '@components/molecules/ListRow';
 import {BottomSheet} from '@components/organisms/BottomSheet';
 import type {Insights} from '@domain/insights/insights';

@@ -10,7 +10,7 @@ interface JoinButtonProps {
   onPress(): void;
 }
 
-/** Gives way to a progress bar while a large account is merged. */
+/** Is replaced by a progress bar while a large account is merged. */
 export function JoinButton({label, isBusy, onPress}: JoinButtonProps) {
   const {t} = useTranslation();
   const progress = useSyncProgress();

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StatusBar, useWindowDimensions, View} from 'react-native';
+import {ScrollView, StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {AppText} from '@components/atoms/AppText';
@@ -8,7 +8,7 @@ import {IconButton} from '@components/atoms/IconButton';
 import {Logo} from '@components/atoms/Logo';
 import {createStylesHook, SPACING, useIsLargeText} from '@theme';
 
-const MIN_REGULAR_HEIGHT = 760;
+import {useIsCompactHeight} from './useIsCompactHeight';
 
 interface LockLayoutProps {
   title: string;
@@ -17,11 +17,6 @@ interface LockLayoutProps {
   controls: ReactNode;
   onCancel?(): void;
   children?: ReactNode;
-}
-
-/** Whether the logo and the PIN pad must shrink to fit the screen. */
-export function useIsCompactHeight(): boolean {
-  return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
 }
 
 export function LockLayout({title, message, controls, onCancel, children}: LockLayoutProps) {

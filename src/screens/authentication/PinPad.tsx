@@ -7,7 +7,7 @@ import {Touchable} from '@components/atoms/Touchable';
 import {isValidPin, MAX_PIN_LENGTH} from '@domain/lock/pin';
 import {createStylesHook, MAX_FONT_SCALE, useColors} from '@theme';
 
-import {useIsCompactHeight} from './LockLayout';
+import {useIsCompactHeight} from './useIsCompactHeight';
 
 const DIGIT_ROWS = ['123', '456', '789'];
 

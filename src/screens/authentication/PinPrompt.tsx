@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 
-import {EraseRecordsButton} from '@screens/RecoveryScreen/EraseRecordsButton';
 import {
   useGetRemainingLockoutSecondsQuery,
   useVerifyPinMutation,
 } from '@store/endpoints/lockEndpoints';
 
+import {EraseRecordsButton} from './EraseRecordsButton';
 import {PinEntry} from './PinEntry';
 import {StatusMessage} from './StatusMessage';
 

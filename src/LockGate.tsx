@@ -1,12 +1,11 @@
 import {type ReactNode, useEffect} from 'react';
 import {Platform, StyleSheet, View, type ViewStyle} from 'react-native';
 
-import {OverlaysBlockedContext} from '@components/organisms/ModalOverlay';
+import {AppLockedContext} from '@components/LockContext';
 import type {LockMode} from '@domain/settings';
+import {LockScreen} from '@screens/LockScreen/LockScreen';
 import {useAppDispatch, useAppSelector} from '@store/hooks';
 import {authenticateSession} from '@store/slices/lockSlice';
-
-import {LockScreen} from './LockScreen';
 
 /** While locked, `children` are unreachable but stay mounted, so a count or an import resumes. */
 export function LockGate({lockMode, children}: {lockMode: LockMode; children: ReactNode}) {
@@ -27,7 +26,7 @@ export function LockGate({lockMode, children}: {lockMode: LockMode; children: Re
         collapsable={false}
         aria-hidden={isLocked}
         style={[styles.content, isLocked && styles.lockedContent]}>
-        <OverlaysBlockedContext value={isLocked}>{children}</OverlaysBlockedContext>
+        <AppLockedContext value={isLocked}>{children}</AppLockedContext>
       </View>
       {isLocked && (
         <View key={sessionId} style={StyleSheet.absoluteFill}>
