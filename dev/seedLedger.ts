@@ -4,7 +4,11 @@ import {subDays} from 'date-fns/subDays';
 import {v7 as generateUuidV7} from 'uuid';
 
 import type {Container, ContainerInput} from '@domain/ledger/container';
-import {type DenominationKind, getDenominationId} from '@domain/ledger/denomination';
+import {
+  DENOMINATION_KINDS,
+  type DenominationKind,
+  getDenominationId,
+} from '@domain/ledger/denomination';
 import type {Quantities, TransactionType} from '@domain/ledger/transaction';
 import type {Settings} from '@domain/settings';
 import type {Services} from '@services/createServices';
@@ -34,7 +38,7 @@ export interface LedgerSeed {
 
 function toQuantities(cash: CashSeed, currencyCode: string): Quantities {
   const quantities: Quantities = {};
-  for (const kind of ['bill', 'coin'] as const) {
+  for (const kind of DENOMINATION_KINDS) {
     for (const [value, quantity] of Object.entries(cash[kind] ?? {})) {
       quantities[getDenominationId({currencyCode, kind, valueMinor: Number(value)})] = quantity;
     }

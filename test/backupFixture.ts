@@ -7,6 +7,7 @@ import {selectAllContainers} from '@db/queries/containerQueries';
 import {selectAllDenominations} from '@db/queries/denominationQueries';
 import {selectTransactionsWithLines} from '@db/queries/transactionQueries';
 import {sortById} from '@domain/backup/IdRemapper';
+import {isContainerLive} from '@domain/ledger/container';
 import {QuickCryptography} from '@platform/native/QuickCryptography';
 import {BackupCodec} from '@services/backup/BackupCodec';
 
@@ -80,7 +81,7 @@ export async function describeLedger({containerService, database}) {
       await selectAllTransactionIds(executor),
     ),
   }));
-  const liveContainers = containers.filter(({deletedAt}) => deletedAt === null);
+  const liveContainers = containers.filter(isContainerLive);
   const details = await Promise.all(
     liveContainers.map(({id}) => containerService.getContainer(id)),
   );

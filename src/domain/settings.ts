@@ -1,3 +1,4 @@
+import type {MovementType} from './count/draft';
 import type {Timestamp} from './timestamps';
 
 export type Appearance = 'system' | 'light' | 'dark';
@@ -10,7 +11,7 @@ export interface Settings {
   language: Language | 'system';
   areAmountsHidden: boolean;
   /** Where the bottom bar's center button opens the Count screen. */
-  lastCount: {containerId: string; type: 'add' | 'remove' | 'transfer'} | null;
+  lastCount: {containerId: string; type: MovementType} | null;
   lockMode: LockMode;
   failedPinAttempts: number;
   lockoutUntil: Timestamp | null;

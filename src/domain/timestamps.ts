@@ -11,3 +11,8 @@ export function toTimestamp(timeMs: number): Timestamp {
 export function getNextTimestamp(nowMs: number, previous: Timestamp): Timestamp {
   return toTimestamp(Math.max(nowMs, Date.parse(previous) + 1));
 }
+
+/** Orders entities by `createdAt`, then by id. */
+export function getCreationSortKey({createdAt, id}: {createdAt: Timestamp; id: string}): string {
+  return createdAt + id;
+}

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import {rebuildAllHoldings} from '@db/queries/holdingQueries';
 import {hasPendingRecords} from '@db/queries/pendingRecordQueries';
+import {isContainerLive} from '@domain/ledger/container';
 import {getContainerIds} from '@domain/ledger/transaction';
 import {ServerUnreachableError} from '@domain/sync/errors';
 
@@ -116,7 +117,7 @@ async function runSimulation(steps, pageSize) {
 }
 
 function expectNoLostTransaction({savedTransactions, undoneIds}, ledger) {
-  const liveIds = ledger.containers.filter(({deletedAt}) => deletedAt === null).map(({id}) => id);
+  const liveIds = ledger.containers.filter(isContainerLive).map(({id}) => id);
   const expectedEntries = [...savedTransactions.values()]
     .filter(transaction => getContainerIds(transaction).some(id => liveIds.includes(id)))
     .map(({id}) => [id, undoneIds.has(id)]);

@@ -13,7 +13,7 @@ export interface TransactionWithFlow extends Transaction {
   flowMinor: number;
 }
 
-function getScope({containerId}: HistoryFilter) {
+function getHistorySource({containerId}: HistoryFilter) {
   return containerId === null
     ? {table: 'transactions', flowSql: FLOW_EXPRESSION}
     : {table: 'container_transactions', flowSql: CONTAINER_FLOW_EXPRESSION};
@@ -26,7 +26,7 @@ export async function selectHistoryTransactions(
   cursor: HistoryCursor | null,
   limit: number,
 ): Promise<TransactionWithFlow[]> {
-  const {table, flowSql} = getScope(filter);
+  const {table, flowSql} = getHistorySource(filter);
   const condition = await createHistoryCondition(executor, filter, cursor);
   const order = cursor?.direction === 'newer' ? 'ASC' : 'DESC';
   const rows = await executor.execute<TransactionRow & {flowMinor: number}>(
@@ -46,11 +46,11 @@ export async function selectFlowTotals(
   executor: SqlExecutor,
   filter: HistoryFilter,
 ): Promise<FlowTotal[]> {
-  const {table, flowSql} = getScope(filter);
+  const {table, flowSql} = getHistorySource(filter);
   const condition = await createHistoryCondition(executor, filter);
   return executor.execute(
     `SELECT currency_code AS currencyCode, COUNT(*) AS transactionCount,
-       SUM(MAX(flow_minor, 0)) AS inflowMinor, SUM(MIN(flow_minor, 0)) AS outflowMinor
+       SUM(MAX(flow_minor, 0)) AS inflowMinor, SUM(MAX(-flow_minor, 0)) AS outflowMinor
      FROM (
        SELECT currency_code, ${flowSql} AS flow_minor FROM ${table}
        WHERE ${condition.sql} ORDER BY occurred_at LIMIT -1

@@ -1,5 +1,5 @@
-import type {Flow} from '@domain/insights/flows';
-import type {TimeRange} from '@domain/insights/timeline';
+import type {IntervalBounds} from '@domain/insights/timeline';
+import type {Flow} from '@domain/ledger/flow';
 import type {Timestamp} from '@domain/timestamps';
 import type {SqlExecutor} from '@platform/DatabaseDriver';
 
@@ -30,14 +30,14 @@ export async function selectEarliestOccurredAt(
 export async function selectFlows(
   executor: SqlExecutor,
   currencyCode: string,
-  ranges: TimeRange[],
+  ranges: IntervalBounds[],
 ): Promise<Flow[]> {
   const bounds = ranges.map(({startAt, endAt}) => [startAt ?? LOWER_BOUND, endAt ?? UPPER_BOUND]);
   const rows = await executor.execute<{flowJson: string}>(
     `SELECT (
        SELECT json_object(
-         'inMinor', COALESCE(SUM(flow) FILTER (WHERE flow > 0), 0),
-         'outMinor', COALESCE(SUM(-flow) FILTER (WHERE flow < 0), 0)
+         'inflowMinor', COALESCE(SUM(flow) FILTER (WHERE flow > 0), 0),
+         'outflowMinor', COALESCE(SUM(-flow) FILTER (WHERE flow < 0), 0)
        )
        FROM (
          SELECT ${FLOW_EXPRESSION} AS flow FROM transactions

@@ -2,24 +2,14 @@ import {type DeletionNotice, INITIAL_SYNC_STATE, type SyncState} from '@domain/s
 import type {SqlExecutor} from '@platform/DatabaseDriver';
 
 import {createPlaceholders, insertRows} from '../insertRows';
+import {selectValues, upsertValues} from './keyValueQueries';
 
-export async function selectSyncState(executor: SqlExecutor): Promise<SyncState> {
-  const [row] = await executor.execute<{stateJson: string}>(
-    'SELECT json_group_object(name, json(value_json)) AS stateJson FROM sync_state',
-  );
-  return {...INITIAL_SYNC_STATE, ...JSON.parse(row?.stateJson ?? '{}')};
+export function selectSyncState(executor: SqlExecutor): Promise<SyncState> {
+  return selectValues(executor, 'sync_state', INITIAL_SYNC_STATE);
 }
 
 export function upsertSyncState(executor: SqlExecutor, changes: Partial<SyncState>): Promise<void> {
-  return insertRows(
-    executor,
-    // An unchanged value dirties no page, so that an idle poll needs no disk flush for its cursor.
-    values => `
-      INSERT INTO sync_state (name, value_json) VALUES ${values}
-      ON CONFLICT (name) DO UPDATE SET value_json = excluded.value_json
-      WHERE value_json != excluded.value_json`,
-    Object.entries(changes).map(([name, value]) => [name, JSON.stringify(value)]),
-  );
+  return upsertValues(executor, 'sync_state', changes);
 }
 
 export async function selectDeletionNotices(executor: SqlExecutor): Promise<DeletionNotice[]> {

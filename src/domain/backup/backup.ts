@@ -1,6 +1,6 @@
 import {format} from 'date-fns/format';
 
-import type {Container} from '../ledger/container';
+import {type Container, isContainerLive} from '../ledger/container';
 import type {Denomination} from '../ledger/denomination';
 import type {Transaction, TransactionWithLines} from '../ledger/transaction';
 import type {Timestamp} from '../timestamps';
@@ -64,7 +64,7 @@ export function summarizeBackup({
 }: Omit<BackupContents, 'transactions'> & {transactions: Transaction[]}): BackupSummary {
   return {
     exportedAt,
-    containerCount: containers.filter(({deletedAt}) => deletedAt === null).length,
+    containerCount: containers.filter(isContainerLive).length,
     transactionCount: transactions.length,
     customDenominationCount: denominations.filter(
       ({isCustom, deletedAt}) => isCustom && deletedAt === null,

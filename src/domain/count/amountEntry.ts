@@ -1,10 +1,6 @@
+import {getHeldTotalMinor} from '../ledger/container';
 import {MAX_QUANTITY} from '../ledger/transaction';
-import {
-  type CountRecords,
-  findAvailableCounts,
-  findPayingContainer,
-  getHeldTotalMinor,
-} from './countRecords';
+import {type CountRecords, findAvailableCounts, findPayingContainer} from './countRecords';
 import type {Draft, DraftSide} from './draft';
 import {sumValueMinor} from './draftTotals';
 import {type Candidate, suggestAtLeast, suggestAtMost} from './suggestQuantities';

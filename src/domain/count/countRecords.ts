@@ -77,11 +77,6 @@ export function findAvailableCounts(
   return container && getHeldQuantities(container.holdings, draft.currencyCode);
 }
 
-export function getHeldTotalMinor(container: ContainerSummary, currencyCode: string): number {
-  const totals = [container, ...container.foreignTotals];
-  return totals.find(total => total.currencyCode === currencyCode)?.totalMinor ?? 0;
-}
-
 /** A recount replaces the current holdings, so it would cancel a movement dated after it. */
 export function isOutdatedRecount({type, occurredAt}: Draft, {container}: CountRecords): boolean {
   if (type !== 'recount' || occurredAt === null || container.latestMovementAt === null) {

@@ -20,5 +20,5 @@ it.each([
   {text: '1e3', code: 'quantityNotWhole'},
   {text: '100000', code: 'quantityTooLarge'},
 ])('rejects "$text" with $code', ({text, code}) => {
-  expect(parseQuantity(text, 99_999)).toEqual({isValid: false, code});
+  expect(parseQuantity(text, 99_999)).toEqual({isValid: false, error: {code}});
 });

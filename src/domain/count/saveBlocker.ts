@@ -1,4 +1,4 @@
-import type {ContainerDetail} from '../ledger/container';
+import {type ContainerDetail, listCurrencyTotals} from '../ledger/container';
 import type {Denomination} from '../ledger/denomination';
 import {isValidTotal} from '../ledger/transaction';
 import {
@@ -44,7 +44,7 @@ function findContainerBlocker(
   if (container.id !== draft.containerId) {
     return {reason: 'containerLoading'};
   }
-  const currencyCodes = [container, ...container.foreignTotals].map(total => total.currencyCode);
+  const currencyCodes = listCurrencyTotals(container).map(total => total.currencyCode);
   return currencyCodes.includes(draft.currencyCode) ? null : {reason: 'currencyMismatch'};
 }
 

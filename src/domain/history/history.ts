@@ -1,3 +1,4 @@
+import type {Flow} from '../ledger/flow';
 import type {Transaction, TransactionType} from '../ledger/transaction';
 import type {UndoBlocker} from '../ledger/undo';
 import type {BreakdownLine} from './breakdown';
@@ -28,13 +29,10 @@ export interface HistoryPage {
   olderCursor: HistoryCursor | null;
 }
 
-export interface FlowTotal {
+export interface FlowTotal extends Flow {
   currencyCode: string;
   /** Includes the transactions that are not flows. */
   transactionCount: number;
-  inflowMinor: number;
-  /** Zero or negative. */
-  outflowMinor: number;
 }
 
 export interface TransactionDetail extends Transaction {

@@ -1,4 +1,4 @@
-import type {ContainerSummary} from '../ledger/container';
+import {type ContainerSummary, getHeldTotalMinor} from '../ledger/container';
 
 export type ContainerShare = Pick<
   ContainerSummary,
@@ -12,9 +12,8 @@ export function getContainerShares(
 ): ContainerShare[] {
   return containers
     .map(container => {
-      const {id, name, icon, color, foreignTotals} = container;
-      const total = [container, ...foreignTotals].find(item => item.currencyCode === currencyCode);
-      return {id, name, icon, color, totalMinor: total?.totalMinor ?? 0};
+      const {id, name, icon, color} = container;
+      return {id, name, icon, color, totalMinor: getHeldTotalMinor(container, currencyCode)};
     })
     .filter(share => share.totalMinor > 0)
     .sort((first, second) => second.totalMinor - first.totalMinor);

@@ -1,10 +1,5 @@
+import type {Flow} from '../ledger/flow';
 import {type Timestamp, toTimestamp} from '../timestamps';
-
-/** Neither amount is negative. */
-export interface Flow {
-  inMinor: number;
-  outMinor: number;
-}
 
 export interface FlowBucket extends Flow {
   startAt: Timestamp;
@@ -21,8 +16,8 @@ export interface BalancePoint {
 
 export function sumFlows(flows: Flow[]): Flow {
   return {
-    inMinor: flows.reduce((sum, flow) => sum + flow.inMinor, 0),
-    outMinor: flows.reduce((sum, flow) => sum + flow.outMinor, 0),
+    inflowMinor: flows.reduce((sum, flow) => sum + flow.inflowMinor, 0),
+    outflowMinor: flows.reduce((sum, flow) => sum + flow.outflowMinor, 0),
   };
 }
 
@@ -41,8 +36,8 @@ export function groupFlowsByBucket(flows: IntervalFlow[]): FlowBucket[] {
 export function getBalancePoints(flows: FlowBucket[], current: BalancePoint): BalancePoint[] {
   const points = [current];
   let {balanceMinor} = current;
-  for (const {startAt, inMinor, outMinor} of [...flows].reverse()) {
-    balanceMinor -= inMinor - outMinor;
+  for (const {startAt, inflowMinor, outflowMinor} of [...flows].reverse()) {
+    balanceMinor -= inflowMinor - outflowMinor;
     points.unshift({
       timestamp: toTimestamp(Date.parse(startAt) - 1),
       // A removal can be dated before the addition that supplied its cash.

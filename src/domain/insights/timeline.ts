@@ -108,7 +108,7 @@ export function createTimeline(
 }
 
 /** Includes `startAt` and excludes `endAt`. Null leaves that side unbounded. */
-export interface TimeRange {
+export interface IntervalBounds {
   startAt: Timestamp | null;
   endAt: Timestamp | null;
 }
@@ -117,7 +117,7 @@ export interface TimeRange {
  * One range per interval. The last has no end, because a future-dated transaction is already part
  * of the total. For the period `all`, the first has no start.
  */
-export function getTimeRanges({intervals}: Timeline, period: InsightsPeriod): TimeRange[] {
+export function getIntervalBounds({intervals}: Timeline, period: InsightsPeriod): IntervalBounds[] {
   return intervals.map(({startAt}, index) => ({
     startAt: period === 'all' && index === 0 ? null : startAt,
     endAt: intervals[index + 1]?.startAt ?? null,

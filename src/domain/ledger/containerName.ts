@@ -1,3 +1,4 @@
+import {getCreationSortKey} from '../timestamps';
 import type {Container} from './container';
 
 export const MAX_CONTAINER_NAME_LENGTH = 40;
@@ -31,7 +32,7 @@ export function assignUniqueNames<Item extends Pick<Container, 'id' | 'name' | '
   const assignedKeys = new Set<string>();
   const namesById = new Map<string, string>();
   const oldestFirst = [...containers].sort((first, second) =>
-    first.createdAt + first.id < second.createdAt + second.id ? -1 : 1,
+    getCreationSortKey(first) < getCreationSortKey(second) ? -1 : 1,
   );
 
   for (const container of oldestFirst) {

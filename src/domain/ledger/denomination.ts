@@ -9,7 +9,9 @@ export const MAX_CUSTOM_VALUE_MINOR = 10 ** 10;
 const ID_NAMESPACE = '6f1c1f0e-8a53-4b7c-9d27-3c5a1e0b7d42';
 const LABEL_LOCALE = 'en-US';
 
-export type DenominationKind = 'bill' | 'coin';
+export const DENOMINATION_KINDS = ['bill', 'coin'] as const;
+
+export type DenominationKind = (typeof DENOMINATION_KINDS)[number];
 
 /** The fields that identify a denomination. */
 export interface FaceValue {

@@ -4,7 +4,12 @@ import {isCatalogCurrency} from '../money/currencyCatalog';
 import {MAX_AMOUNT_MINOR} from '../money/parseMoney';
 import {type Container, CONTAINER_COLORS} from './container';
 import {MAX_CONTAINER_NAME_LENGTH} from './containerName';
-import {type Denomination, getDenominationId, MAX_CUSTOM_VALUE_MINOR} from './denomination';
+import {
+  type Denomination,
+  DENOMINATION_KINDS,
+  getDenominationId,
+  MAX_CUSTOM_VALUE_MINOR,
+} from './denomination';
 import {
   getTotalMinor,
   hasRequiredLines,
@@ -45,7 +50,7 @@ export const denominationSchema: z.ZodType<Denomination> = z
     id: idSchema,
     currencyCode: currencyCodeSchema,
     valueMinor: valueMinorSchema,
-    kind: z.enum(['bill', 'coin']),
+    kind: z.enum(DENOMINATION_KINDS),
     label: z.string(),
     isCustom: z.boolean(),
     hidden: z.boolean(),

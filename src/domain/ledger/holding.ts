@@ -1,5 +1,10 @@
 import type {Denomination} from './denomination';
-import type {Quantities, TransactionEndpoints, TransactionLine} from './transaction';
+import type {
+  Quantities,
+  TransactionEndpoints,
+  TransactionLine,
+  TransactionWithLines,
+} from './transaction';
 
 /** A stored holding, or a change to one. Only a sync conflict makes a stored count negative. */
 export interface SignedHolding {
@@ -52,6 +57,12 @@ export function getHoldingChanges(
 
 export function invertHoldingChanges(changes: SignedHolding[]): SignedHolding[] {
   return changes.map(change => ({...change, signedCount: -change.signedCount}));
+}
+
+/** What to add to the holdings for a transaction that was just saved or just undone. */
+export function getHoldingDeltas(transaction: TransactionWithLines): SignedHolding[] {
+  const changes = getHoldingChanges(transaction);
+  return transaction.undone ? invertHoldingChanges(changes) : changes;
 }
 
 /** Sums the entries of `holdings` that have the given container and denomination. */

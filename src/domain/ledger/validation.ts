@@ -1,5 +1,10 @@
 import {MAX_AMOUNT_MINOR} from '../money/parseMoney';
-import {type ContainerSummary, getCombinedTotals, getContainerById} from './container';
+import {
+  type ContainerSummary,
+  getCombinedTotals,
+  getContainerById,
+  listCurrencyTotals,
+} from './container';
 import {
   CombinedTotalLimitError,
   CurrencyMismatchError,
@@ -70,7 +75,7 @@ function assertWellFormed(transaction: TransactionWithLines): void {
 }
 
 function assertContainerAccepts(container: ContainerSummary, transaction: Transaction): void {
-  const currencyCodes = [container, ...container.foreignTotals].map(total => total.currencyCode);
+  const currencyCodes = listCurrencyTotals(container).map(total => total.currencyCode);
   if (!currencyCodes.includes(transaction.currencyCode)) {
     throw new CurrencyMismatchError(container.id, transaction.currencyCode);
   }

@@ -1,4 +1,4 @@
-import type {Container} from '../ledger/container';
+import {type Container, isContainerLive} from '../ledger/container';
 import {getNameKey} from '../ledger/containerName';
 
 export type JoinStrategy = 'keepBoth' | 'useSynced';
@@ -12,10 +12,6 @@ export interface JoinPreview {
   /** The names that would appear twice with `keepBoth`. */
   duplicateNames: string[];
   deletedNames: Record<JoinStrategy, string[]>;
-}
-
-function isLive(container: Container): boolean {
-  return container.deletedAt === null;
 }
 
 function getIds(containers: Container[]): Set<string> {
@@ -34,11 +30,11 @@ export function createJoinPreview(
   localContainers: Container[],
   syncedContainers: Container[],
 ): JoinPreview {
-  const liveLocal = localContainers.filter(isLive);
-  const liveSynced = syncedContainers.filter(isLive);
+  const liveLocal = localContainers.filter(isContainerLive);
+  const liveSynced = syncedContainers.filter(isContainerLive);
   const liveSyncedIds = getIds(liveSynced);
   const deletedIds = getIds(
-    [...localContainers, ...syncedContainers].filter(item => !isLive(item)),
+    [...localContainers, ...syncedContainers].filter(item => !isContainerLive(item)),
   );
   const syncedNameKeys = new Set(getNames(liveSynced).map(getNameKey));
 

@@ -1,4 +1,4 @@
-import type {Container} from '../ledger/container';
+import {type Container, isContainerLive} from '../ledger/container';
 import type {TransactionWithLines} from '../ledger/transaction';
 import type {Timestamp} from '../timestamps';
 
@@ -12,12 +12,10 @@ export function getLaterVersion<Entity extends {updatedAt: Timestamp}>(
 
 /** A deleted version wins whole. */
 export function mergeContainer(local: Container, remote: Container): Container {
-  const isLocalDeleted = local.deletedAt !== null;
-  const isRemoteDeleted = remote.deletedAt !== null;
-  if (isLocalDeleted === isRemoteDeleted) {
+  if (isContainerLive(local) === isContainerLive(remote)) {
     return getLaterVersion(local, remote);
   }
-  return isLocalDeleted ? local : remote;
+  return isContainerLive(local) ? remote : local;
 }
 
 /** An undo on either side stays, so that a later note edit never revives the transaction. */

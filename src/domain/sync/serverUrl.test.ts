@@ -22,5 +22,5 @@ it.each([
   ['sync.example.com/?page=1', 'serverUrlInvalid'],
   ['http://sync.example.com', 'serverUrlInsecure'],
 ])('rejects %j as %s when HTTPS is required', (text, expected) => {
-  expect(parseServerUrl(text, true)).toEqual({isValid: false, errorCode: expected});
+  expect(parseServerUrl(text, true)).toEqual({isValid: false, error: {code: expected}});
 });

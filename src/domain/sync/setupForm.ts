@@ -37,7 +37,7 @@ export function createSetupFormSchema(mode: SetupMode, isHttpsRequired: boolean)
 
     const address = parseServerUrl(fields.serverUrl, isHttpsRequired);
     if (!address.isValid) {
-      addIssue('serverUrl', address.errorCode);
+      addIssue('serverUrl', address.error.code);
       return z.NEVER;
     }
     return {serverUrl: address.serverUrl, syncCode: syncCode ?? '', syncKey};

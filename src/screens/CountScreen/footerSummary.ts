@@ -1,7 +1,7 @@
-import {getHeldTotalMinor} from '@domain/count/countRecords';
 import type {Draft, DraftSide, MovementType} from '@domain/count/draft';
 import {getDraftTotals, sumValueMinor} from '@domain/count/draftTotals';
 import type {SaveBlocker} from '@domain/count/saveBlocker';
+import {getHeldTotalMinor} from '@domain/ledger/container';
 import {getRecountOutcome} from '@domain/ledger/transaction';
 import type {ColorName} from '@theme';
 

@@ -42,7 +42,7 @@ export function useQuantityCell(side: DraftSide, denominationId: string) {
       changeQuantity(result.quantity);
     } else {
       setRejectedText(text);
-      setError({code: result.code, keptQuantity: quantity});
+      setError({code: result.error.code, keptQuantity: quantity});
     }
   }
 

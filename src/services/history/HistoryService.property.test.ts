@@ -32,7 +32,7 @@ describe('after random operations', () => {
       const combinedMinor = containers.reduce((sum, {totalMinor}) => sum + totalMinor, 0);
       for (const {id, totalMinor} of [...containers, {id: null, totalMinor: combinedMinor}]) {
         const [total] = await historyService.getFlowTotals(buildHistoryFilter({containerId: id}));
-        expect(total ? total.inflowMinor + total.outflowMinor : 0).toBe(totalMinor);
+        expect(total ? total.inflowMinor - total.outflowMinor : 0).toBe(totalMinor);
       }
     }));
 });

@@ -21,7 +21,7 @@ it('leaves out a transfer between two viewed containers', async () => {
 });
 
 it.each([
-  ['safe', [['USD', 6100, -2000]]],
+  ['safe', [['USD', 6100, 2000]]],
   ['envelope', [['USD', 2000, 0]]],
 ])('counts a transfer from the side of the %s', async (containerName, expected) => {
   const fixture = await createHistoryFixture();
@@ -34,7 +34,7 @@ it('counts a transfer to a deleted container as an outflow', async () => {
 
   await fixture.containerService.deleteContainer(fixture.envelope.id);
 
-  expect(await getFlows(fixture)).toEqual([['USD', 6100, -2000]]);
+  expect(await getFlows(fixture)).toEqual([['USD', 6100, 2000]]);
 });
 
 it('leaves out an undone transaction', async () => {
@@ -60,7 +60,7 @@ it('counts the difference that a recount found', async () => {
 
   await fixture.ledgerService.saveTransaction(buildRecount(fixture.safe, {[USD_20_BILL.id]: 2}));
 
-  expect(await getFlows(fixture, {type: 'recount'})).toEqual([['USD', 0, -100]]);
+  expect(await getFlows(fixture, {type: 'recount'})).toEqual([['USD', 0, 100]]);
 });
 
 it('counts a payment net of its change', async () => {
@@ -70,7 +70,7 @@ it('counts a payment net of its change', async () => {
     buildRemoval(fixture.safe, ONE_20_USD_BILL, {returnedQuantities: {[USD_5_BILL.id]: 1}}),
   );
 
-  expect(await getFlows(fixture, {type: 'remove'})).toEqual([['USD', 0, -1500]]);
+  expect(await getFlows(fixture, {type: 'remove'})).toEqual([['USD', 0, 1500]]);
 });
 
 it('totals each currency separately', async () => {

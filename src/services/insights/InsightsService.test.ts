@@ -48,7 +48,7 @@ describe('flows', () => {
 
     await saveTransaction(buildAddition(safe, ONE_20_BILL));
 
-    expect(await getTotalFlow()).toEqual({inMinor: 2000, outMinor: 0});
+    expect(await getTotalFlow()).toEqual({inflowMinor: 2000, outflowMinor: 0});
   });
 
   it('counts a removal, less its change, as Out', async () => {
@@ -57,13 +57,13 @@ describe('flows', () => {
 
     await saveTransaction(buildRemoval(safe, ONE_20_BILL, {returnedQuantities}));
 
-    expect(await getTotalFlow()).toEqual({inMinor: 0, outMinor: 1000});
+    expect(await getTotalFlow()).toEqual({inflowMinor: 0, outflowMinor: 1000});
   });
 
   it.each([
-    {quantity: 4, expected: {inMinor: 2000, outMinor: 0}},
-    {quantity: 3, expected: {inMinor: 0, outMinor: 0}},
-    {quantity: 1, expected: {inMinor: 0, outMinor: 4000}},
+    {quantity: 4, expected: {inflowMinor: 2000, outflowMinor: 0}},
+    {quantity: 3, expected: {inflowMinor: 0, outflowMinor: 0}},
+    {quantity: 1, expected: {inflowMinor: 0, outflowMinor: 4000}},
   ])(
     'counts the difference of a recount that finds $quantity of 3 bills',
     async ({quantity, expected}) => {
@@ -80,12 +80,12 @@ describe('flows', () => {
 
     await saveTransaction(buildTransfer(safe, envelope, ONE_20_BILL));
 
-    expect(await getTotalFlow()).toEqual({inMinor: 0, outMinor: 0});
+    expect(await getTotalFlow()).toEqual({inflowMinor: 0, outflowMinor: 0});
   });
 
   it.each([
-    {deletedName: 'envelope', expected: {inMinor: 0, outMinor: 2000}},
-    {deletedName: 'safe', expected: {inMinor: 2000, outMinor: 0}},
+    {deletedName: 'envelope', expected: {inflowMinor: 0, outflowMinor: 2000}},
+    {deletedName: 'safe', expected: {inflowMinor: 2000, outflowMinor: 0}},
   ])(
     'counts a transfer from safe to envelope after $deletedName is deleted',
     async ({deletedName, expected}) => {
@@ -103,7 +103,7 @@ describe('flows', () => {
 
     await saveTransaction(buildExchange(safe, ONE_20_BILL, {[USD_10_BILL.id]: 2}));
 
-    expect(await getTotalFlow()).toEqual({inMinor: 0, outMinor: 0});
+    expect(await getTotalFlow()).toEqual({inflowMinor: 0, outflowMinor: 0});
   });
 
   it('ignores an undone transaction', async () => {
@@ -112,7 +112,7 @@ describe('flows', () => {
 
     await ledgerService.undoTransaction(id);
 
-    expect(await getTotalFlow()).toEqual({inMinor: 0, outMinor: 0});
+    expect(await getTotalFlow()).toEqual({inflowMinor: 0, outflowMinor: 0});
   });
 
   it('ignores another currency', async () => {
@@ -120,7 +120,7 @@ describe('flows', () => {
 
     await createContainer({name: 'Wallet', currencyCode: 'EUR', counts: {[EUR_50_BILL.id]: 1}});
 
-    expect(await getTotalFlow()).toEqual({inMinor: 0, outMinor: 0});
+    expect(await getTotalFlow()).toEqual({inflowMinor: 0, outflowMinor: 0});
   });
 
   it.each([
@@ -136,7 +136,7 @@ describe('flows', () => {
 
       await saveTransaction(buildAddition(safe, ONE_20_BILL, {occurredAt}));
 
-      expect((await getInsights()).buckets.map(bucket => bucket.inMinor)).toEqual(expected);
+      expect((await getInsights()).buckets.map(bucket => bucket.inflowMinor)).toEqual(expected);
     },
   );
 
@@ -147,7 +147,7 @@ describe('flows', () => {
       buildAddition(safe, ONE_20_BILL, {occurredAt: '1971-01-01T00:00:00.000Z'}),
     );
 
-    expect((await getInsights('all')).buckets[0].inMinor).toBe(2000);
+    expect((await getInsights('all')).buckets[0].inflowMinor).toBe(2000);
   });
 });
 
@@ -225,8 +225,8 @@ it('nets the flows of all time to the combined total after any operations', asyn
         period: 'all',
       });
 
-      const {inMinor, outMinor} = sumFlows(insights.buckets);
-      expect(inMinor - outMinor).toBe(insights.totalMinor);
+      const {inflowMinor, outflowMinor} = sumFlows(insights.buckets);
+      expect(inflowMinor - outflowMinor).toBe(insights.totalMinor);
     },
   );
 

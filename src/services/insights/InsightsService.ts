@@ -3,7 +3,7 @@ import {selectEarliestOccurredAt, selectFlows} from '@db/queries/insightsQueries
 import {getContainerShares, sumShares} from '@domain/insights/containerShares';
 import {getBalancePoints, groupFlowsByBucket} from '@domain/insights/flows';
 import type {Insights, InsightsFilter} from '@domain/insights/insights';
-import {createTimeline, getTimeRanges} from '@domain/insights/timeline';
+import {createTimeline, getIntervalBounds} from '@domain/insights/timeline';
 import type {Clock} from '@platform/PlatformServices';
 
 import {readContainerSummaries} from '../ledger/containerSummaries';
@@ -26,10 +26,10 @@ export class InsightsService {
       const now = new Date(this.clock.getWallTimeMs());
       const earliestAt = await selectEarliestOccurredAt(executor, currencyCode);
       const timeline = createTimeline(period, now, earliestAt);
-      const flows = await selectFlows(executor, currencyCode, getTimeRanges(timeline, period));
+      const flows = await selectFlows(executor, currencyCode, getIntervalBounds(timeline, period));
       const intervalFlows = timeline.intervals.map((interval, index) => ({
         ...interval,
-        ...(flows[index] ?? {inMinor: 0, outMinor: 0}),
+        ...(flows[index] ?? {inflowMinor: 0, outflowMinor: 0}),
       }));
 
       return {

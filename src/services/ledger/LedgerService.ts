@@ -12,7 +12,7 @@ import {
 } from '@db/queries/transactionQueries';
 import {createTransaction} from '@domain/ledger/createTransaction';
 import {UndoNotAllowedError} from '@domain/ledger/errors';
-import {getHeldQuantities, getHoldingChanges, invertHoldingChanges} from '@domain/ledger/holding';
+import {getHeldQuantities, getHoldingDeltas} from '@domain/ledger/holding';
 import {
   getContainerIds,
   type Quantities,
@@ -48,8 +48,7 @@ async function updateHoldings(executor: SqlExecutor, transaction: TransactionWit
     await rebuildHoldings(executor, transaction.targetContainerId, transaction.currencyCode);
     return;
   }
-  const changes = getHoldingChanges(transaction);
-  await applyHoldingChanges(executor, transaction.undone ? invertHoldingChanges(changes) : changes);
+  await applyHoldingChanges(executor, getHoldingDeltas(transaction));
 }
 
 export class LedgerService {

@@ -7,7 +7,12 @@ import {INITIAL_SYNC_STATE} from '@domain/sync/syncStatus';
 import {prepareFullResync} from './prepareFullResync';
 import {revokeTokenInBackground} from './revokeTokenInBackground';
 import type {SyncContext} from './SyncContext';
-import {findCredentials, getCredentials, saveCredentials} from './syncCredentials';
+import {
+  findCredentials,
+  getCredentials,
+  saveCredentials,
+  type SyncCredentials,
+} from './syncCredentials';
 import {SyncScheduler} from './SyncScheduler';
 import {SyncSession} from './SyncSession';
 
@@ -38,9 +43,7 @@ export class SyncService {
   async enableSync(): Promise<void> {
     const {database, platform, syncEvents} = this.context;
     const credentials = await getCredentials(platform.secretStore);
-    const {serverUrl, authKey} = credentials;
-    const apiClient = new SyncApiClient(platform, {serverUrl});
-    const token = await apiClient.registerDevice({authKey, shouldCreateAccount: true});
+    const token = await this.registerDevice(credentials);
 
     // Rejects if the device was disconnected during the request.
     await getCredentials(platform.secretStore);
@@ -96,12 +99,16 @@ export class SyncService {
         throw error;
       }
       // A server restored from an older dump can lack the token and still hold the account.
-      const {serverUrl, authKey} = credentials;
-      const apiClient = new SyncApiClient(platform, {serverUrl});
-      const token = await apiClient.registerDevice({authKey, shouldCreateAccount: true});
-      await new SyncApiClient(platform, {serverUrl, token}).deleteAccount();
+      const token = await this.registerDevice(credentials);
+      await new SyncApiClient(platform, {...credentials, token}).deleteAccount();
     }
     await this.disconnect();
+  }
+
+  /** Resolves with a new token. The server creates the account if it lacks it. */
+  private registerDevice({serverUrl, authKey}: SyncCredentials): Promise<string> {
+    const apiClient = new SyncApiClient(this.context.platform, {serverUrl});
+    return apiClient.registerDevice({authKey, shouldCreateAccount: true});
   }
 
   private cancelSync(): void {

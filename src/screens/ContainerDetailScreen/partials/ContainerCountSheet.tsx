@@ -1,14 +1,12 @@
 import {useTranslation} from 'react-i18next';
 
 import {CountSheetPreview} from '@components/organisms/CountSheetPreview';
-import type {ContainerDetail} from '@domain/ledger/container';
-import type {DenominationKind} from '@domain/ledger/denomination';
+import {type ContainerDetail, listCurrencyTotals} from '@domain/ledger/container';
+import {DENOMINATION_KINDS, type DenominationKind} from '@domain/ledger/denomination';
 import {filterHoldings} from '@domain/ledger/holding';
 import type {CountSheet} from '@i18n/formatCountSheet';
 import {useFormatter} from '@i18n/FormatterContext';
 import {usePlatform} from '@platform/PlatformContext';
-
-const KINDS: DenominationKind[] = ['bill', 'coin'];
 
 interface ContainerCountSheetProps {
   container: ContainerDetail;
@@ -27,11 +25,13 @@ export function ContainerCountSheet({container, onClose}: ContainerCountSheetPro
     return {title: t(`common.kinds.${kind}`), currencyCode, lines};
   }
 
-  const currencyTotals = [container, ...container.foreignTotals];
+  const currencyTotals = listCurrencyTotals(container);
   const sheet: CountSheet = {
     headerLines: [container.name, formatFullDateTime(clock.getWallTimeMs())],
     sections: currencyTotals
-      .flatMap(({currencyCode}) => KINDS.map(kind => createSection(currencyCode, kind)))
+      .flatMap(({currencyCode}) =>
+        DENOMINATION_KINDS.map(kind => createSection(currencyCode, kind)),
+      )
       .filter(section => section.lines.length > 0),
     totals: currencyTotals.map(({currencyCode, totalMinor}) => ({
       label: t('history.countSheet.total', {currencyCode}),

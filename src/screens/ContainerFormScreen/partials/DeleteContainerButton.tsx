@@ -5,7 +5,11 @@ import {TextButton} from '@components/atoms/TextButton';
 import {ConfirmDialog, type ConfirmDialogProps} from '@components/organisms/ConfirmDialog';
 import {TypedConfirmDialog} from '@components/organisms/TypedConfirmDialog';
 import {showSuccessToast} from '@components/toast';
-import {type ContainerSummary, isContainerEmpty} from '@domain/ledger/container';
+import {
+  type ContainerSummary,
+  isContainerEmpty,
+  listCurrencyTotals,
+} from '@domain/ledger/container';
 import {useFormatter} from '@i18n/FormatterContext';
 import {useDeleteContainerMutation} from '@store/endpoints/containerEndpoints';
 
@@ -46,7 +50,7 @@ function DeleteContainerDialog({
     return <ConfirmDialog message={t('containers.delete.emptyMessage')} {...dialogProps} />;
   }
 
-  const amount = formatTotals([container, ...container.foreignTotals]);
+  const amount = formatTotals(listCurrencyTotals(container));
   return (
     <TypedConfirmDialog
       message={t('containers.delete.message', {amount})}

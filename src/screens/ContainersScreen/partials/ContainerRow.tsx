@@ -11,7 +11,7 @@ import {Icon} from '@components/atoms/Icon';
 import {IconTile} from '@components/atoms/IconTile';
 import {ProgressBar} from '@components/atoms/ProgressBar';
 import {Touchable} from '@components/atoms/Touchable';
-import type {ContainerSummary} from '@domain/ledger/container';
+import {type ContainerSummary, listCurrencyTotals} from '@domain/ledger/container';
 import {useGoalProgress} from '@hooks/useGoalProgress';
 import {useFormatter} from '@i18n/FormatterContext';
 import {createStylesHook, RADIUS, SIZES, SPACING, useIsLargeText} from '@theme';
@@ -38,7 +38,7 @@ function ContainerRowContent({container, index, rowCount, onMove}: ContainerRowP
 
   const amountText = formatAmount(container.totalMinor, container.currencyCode);
   const isInline = !isLargeText && amountText.length <= MAX_INLINE_AMOUNT_LENGTH;
-  const totals = [container, ...container.foreignTotals];
+  const totals = listCurrencyTotals(container);
   const status = container.hasShortfall ? t('containers.needsRecount') : goal?.label;
   const labelParts = [
     container.name,

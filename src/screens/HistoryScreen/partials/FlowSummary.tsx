@@ -41,8 +41,8 @@ function FlowTotalRow({total}: {total: FlowTotal}) {
   return (
     <View style={styles.figures}>
       {renderFigure('inflow', inflowMinor, 'positive')}
-      {renderFigure('outflow', outflowMinor, 'negative')}
-      {renderFigure('net', inflowMinor + outflowMinor, 'text')}
+      {renderFigure('outflow', -outflowMinor, 'negative')}
+      {renderFigure('net', inflowMinor - outflowMinor, 'text')}
     </View>
   );
 }

@@ -50,7 +50,7 @@ export function FlowCard({insights, selectedIndex, onSelect}: ChartProps) {
   const colors = useColors();
   const {formatAmount, formatDate} = useFormatter();
   const {buckets, bucketUnit, currencyCode} = insights;
-  const {inMinor, outMinor} = sumFlows(buckets);
+  const {inflowMinor, outflowMinor} = sumFlows(buckets);
 
   return (
     <ChartCard
@@ -61,20 +61,20 @@ export function FlowCard({insights, selectedIndex, onSelect}: ChartProps) {
             label={t('insights.flow.in')}
             color={GRAPHIC_COLORS.green}
             isTooltipVisible={selectedIndex !== null}
-            amountMinor={inMinor}
+            amountMinor={inflowMinor}
             currencyCode={currencyCode}
           />
           <FlowLegendItem
             label={t('insights.flow.out')}
             color={colors.chartOutflow}
             isTooltipVisible={selectedIndex !== null}
-            amountMinor={outMinor}
+            amountMinor={outflowMinor}
             currencyCode={currencyCode}
           />
         </View>
       }>
       <ChartContent
-        isEmpty={inMinor === 0 && outMinor === 0}
+        isEmpty={inflowMinor === 0 && outflowMinor === 0}
         emptyIcon="chart-bar"
         emptyMessage={t('insights.flow.empty')}>
         <ChartScrubber
@@ -83,8 +83,8 @@ export function FlowCard({insights, selectedIndex, onSelect}: ChartProps) {
           describeItem={bucket => ({
             title: formatDate(bucket.startAt, t(`insights.datePatterns.${bucketUnit}.full`)),
             text: t('insights.flow.values', {
-              inAmount: formatAmount(bucket.inMinor, currencyCode),
-              outAmount: formatAmount(bucket.outMinor, currencyCode),
+              inAmount: formatAmount(bucket.inflowMinor, currencyCode),
+              outAmount: formatAmount(bucket.outflowMinor, currencyCode),
             }),
           })}
           selectedIndex={selectedIndex}

@@ -22,7 +22,9 @@ interface FlowPlotProps {
 export function FlowPlot({buckets, selectedIndex, width}: FlowPlotProps) {
   const colors = useColors();
   const barWidth = Math.min((width / buckets.length) * 0.35, MAX_BAR_WIDTH);
-  const maxMinor = Math.max(...buckets.flatMap(bucket => [bucket.inMinor, bucket.outMinor]));
+  const maxMinor = Math.max(
+    ...buckets.flatMap(bucket => [bucket.inflowMinor, bucket.outflowMinor]),
+  );
 
   function getBarStyle(amountMinor: number, hexColor: string, bucketIndex: number): ViewStyle {
     return {
@@ -37,10 +39,10 @@ export function FlowPlot({buckets, selectedIndex, width}: FlowPlotProps) {
 
   return (
     <View style={styles.plot}>
-      {buckets.map(({startAt, inMinor, outMinor}, index) => (
+      {buckets.map(({startAt, inflowMinor, outflowMinor}, index) => (
         <View key={startAt} style={[styles.column, {gap: barWidth / 5}]}>
-          <View style={getBarStyle(inMinor, GRAPHIC_COLORS.green, index)} />
-          <View style={getBarStyle(outMinor, colors.chartOutflow, index)} />
+          <View style={getBarStyle(inflowMinor, GRAPHIC_COLORS.green, index)} />
+          <View style={getBarStyle(outflowMinor, colors.chartOutflow, index)} />
         </View>
       ))}
     </View>

@@ -3,16 +3,17 @@ import {
   rebuildHoldings,
   selectLatestRecount,
 } from '@db/queries/holdingQueries';
-import {getHoldingChanges, invertHoldingChanges} from '@domain/ledger/holding';
+import {getHoldingDeltas} from '@domain/ledger/holding';
 import {getContainerIds, type TransactionWithLines} from '@domain/ledger/transaction';
 import type {MergeChange} from '@domain/sync/planMerge';
+import {getCreationSortKey} from '@domain/timestamps';
 import type {SqlExecutor} from '@platform/DatabaseDriver';
 
 /** What a merge does to the holdings of one container in one currency. */
 interface HoldingUpdate {
   containerId: string;
   currencyCode: string;
-  /** `createdAt` and id of the latest recount. It overrides every transaction that sorts lower. */
+  /** The sort key of the latest recount, which overrides every transaction that sorts lower. */
   recountSortKey: string;
   isRebuildRequired: boolean;
   signedCountsByDenominationId: Map<string, number>;
@@ -64,7 +65,7 @@ export class HoldingUpdater {
       update = {
         containerId,
         currencyCode,
-        recountSortKey: recount === null ? '' : recount.createdAt + recount.id,
+        recountSortKey: recount === null ? '' : getCreationSortKey(recount),
         isRebuildRequired: false,
         signedCountsByDenominationId: new Map(),
       };
@@ -79,16 +80,14 @@ function addTransaction(update: HoldingUpdate, transaction: TransactionWithLines
   if (transaction.type === 'recount') {
     update.isRebuildRequired = true;
   }
-  if (update.isRebuildRequired || transaction.createdAt + transaction.id < update.recountSortKey) {
+  if (update.isRebuildRequired || getCreationSortKey(transaction) < update.recountSortKey) {
     return;
   }
   const signedCounts = update.signedCountsByDenominationId;
-  const changes = getHoldingChanges(transaction).filter(
+  const changes = getHoldingDeltas(transaction).filter(
     change => change.containerId === update.containerId,
   );
-  for (const {denominationId, signedCount} of transaction.undone
-    ? invertHoldingChanges(changes)
-    : changes) {
+  for (const {denominationId, signedCount} of changes) {
     signedCounts.set(denominationId, (signedCounts.get(denominationId) ?? 0) + signedCount);
   }
 }

@@ -48,16 +48,18 @@ export async function forEachStagedBatch(
   {isTransaction}: {isTransaction: boolean},
   visitBatch: (batch: StagedBatch) => Promise<void> | void,
 ): Promise<void> {
-  let afterSequence: number | undefined = 0;
-  while (afterSequence !== undefined) {
+  let afterSequence = 0;
+  while (true) {
     const records = await selectStagedRecords(executor, {
       isTransaction,
       afterSequence,
       limit: BATCH_SIZE,
     });
-    if (records.length > 0) {
-      await visitBatch(parseBatch(records));
+    const lastRecord = records.at(-1);
+    if (lastRecord === undefined) {
+      return;
     }
-    afterSequence = records[BATCH_SIZE - 1]?.sequence;
+    await visitBatch(parseBatch(records));
+    afterSequence = lastRecord.sequence;
   }
 }

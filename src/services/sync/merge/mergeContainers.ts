@@ -2,7 +2,7 @@ import {selectAllContainers, upsertContainers} from '@db/queries/containerQuerie
 import {deleteHoldings} from '@db/queries/holdingQueries';
 import {insertDeletionNotices} from '@db/queries/syncStateQueries';
 import {deleteOrphanedTransactions} from '@db/queries/transactionQueries';
-import type {Container} from '@domain/ledger/container';
+import {type Container, listCurrencyTotals} from '@domain/ledger/container';
 import {mergeContainer} from '@domain/sync/merge';
 import {planMerge} from '@domain/sync/planMerge';
 import type {SqlExecutor} from '@platform/DatabaseDriver';
@@ -15,10 +15,10 @@ async function saveDeletionNotices(executor: SqlExecutor, containerIds: string[]
   const summaries = await readContainerSummaries(executor);
   const notices = summaries
     .filter(({id}) => containerIds.includes(id))
-    .map(({id, name, currencyCode, totalMinor, foreignTotals}) => ({
-      containerId: id,
-      containerName: name,
-      totals: [{currencyCode, totalMinor}, ...foreignTotals],
+    .map(container => ({
+      containerId: container.id,
+      containerName: container.name,
+      totals: listCurrencyTotals(container),
     }));
   await insertDeletionNotices(executor, notices);
 }

@@ -3,6 +3,7 @@ import {selectAllDenominations} from '@db/queries/denominationQueries';
 import {selectLocalVersions} from '@db/queries/mergeQueries';
 import {countStagedTransactions, deleteStagedRecords} from '@db/queries/stagedRecordQueries';
 import {upsertTransactions} from '@db/queries/transactionQueries';
+import {isContainerLive} from '@domain/ledger/container';
 import {isTransactionConsistent} from '@domain/ledger/entitySchemas';
 import {getContainerIds, type TransactionWithLines} from '@domain/ledger/transaction';
 import {UnreadableRecordError} from '@domain/sync/errors';
@@ -18,7 +19,7 @@ import type {MergeProgressListener, MergeResult} from './mergeResult';
 async function readReferences(executor: SqlExecutor) {
   const containers = await selectAllContainers(executor);
   const denominations = await selectAllDenominations(executor);
-  const liveContainers = containers.filter(({deletedAt}) => deletedAt === null);
+  const liveContainers = containers.filter(isContainerLive);
   return {
     containerIds: new Set(containers.map(({id}) => id)),
     liveContainerIds: new Set(liveContainers.map(({id}) => id)),
@@ -71,22 +72,22 @@ export async function mergeStagedTransactions(
 
   await forEachStagedBatch(executor, {isTransaction: true}, async batch => {
     onProgress(completedCount, totalCount);
-    const resolved = batch.transactions.filter(hasReferences);
-    const valid = resolved.filter(transaction =>
+    const resolvedTransactions = batch.transactions.filter(hasReferences);
+    const validTransactions = resolvedTransactions.filter(transaction =>
       isTransactionConsistent(transaction, denominationsById),
     );
     result.changeCount += await mergeTransactions(
       executor,
-      valid.filter(hasLiveContainer),
+      validTransactions.filter(hasLiveContainer),
       holdingUpdater,
     );
     await deleteStagedRecords(
       executor,
-      valid.flatMap(({id}) => batch.sequencesByEntityId.get(id) ?? []),
+      validTransactions.flatMap(({id}) => batch.sequencesByEntityId.get(id) ?? []),
     );
 
     result.recordError ??= batch.errors[0];
-    if (valid.length < resolved.length) {
+    if (validTransactions.length < resolvedTransactions.length) {
       result.recordError ??= new UnreadableRecordError('transaction fields are inconsistent');
     }
     completedCount += batch.transactions.length;

@@ -1,0 +1,5 @@
+/** Neither amount is negative. */
+export interface Flow {
+  inflowMinor: number;
+  outflowMinor: number;
+}
