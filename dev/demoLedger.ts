@@ -139,7 +139,7 @@ const RECENT_TRANSACTIONS: TransactionSeed[] = [
   },
 ];
 
-/** Half a year in the life of a household that sells at a market. */
+/** 200 days of transactions in five containers. */
 export const DEMO_LEDGER: LedgerSeed = {
   containers: [
     {name: SAFE},

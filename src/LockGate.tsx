@@ -5,7 +5,7 @@ import {AppLockedContext} from '@components/LockContext';
 import type {LockMode} from '@domain/settings';
 import {LockScreen} from '@screens/LockScreen/LockScreen';
 import {useAppDispatch, useAppSelector} from '@store/hooks';
-import {authenticateSession} from '@store/slices/lockSlice';
+import {sessionAuthenticated} from '@store/slices/lockSlice';
 
 /** While locked, `children` are unreachable but stay mounted, so a count or an import resumes. */
 export function LockGate({lockMode, children}: {lockMode: LockMode; children: ReactNode}) {
@@ -16,7 +16,7 @@ export function LockGate({lockMode, children}: {lockMode: LockMode; children: Re
   // Setting a first lock must not lock the session in which it is set.
   useEffect(() => {
     if (lockMode === 'none') {
-      dispatch(authenticateSession(sessionId));
+      dispatch(sessionAuthenticated(sessionId));
     }
   }, [dispatch, lockMode, sessionId]);
 
@@ -32,7 +32,7 @@ export function LockGate({lockMode, children}: {lockMode: LockMode; children: Re
         <View key={sessionId} style={StyleSheet.absoluteFill}>
           <LockScreen
             lockMode={lockMode}
-            onUnlock={() => dispatch(authenticateSession(sessionId))}
+            onUnlock={() => dispatch(sessionAuthenticated(sessionId))}
           />
         </View>
       )}

@@ -2,10 +2,9 @@ import crypto from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 
-import {selectAllTransactionIds} from '@db/queries/backupQueries';
 import {selectAllContainers} from '@db/queries/containerQueries';
 import {selectAllDenominations} from '@db/queries/denominationQueries';
-import {selectTransactionsWithLines} from '@db/queries/transactionQueries';
+import {selectAllTransactionIds, selectTransactionsWithLines} from '@db/queries/transactionQueries';
 import {sortById} from '@domain/backup/IdRemapper';
 import {isContainerLive} from '@domain/ledger/container';
 import {QuickCryptography} from '@platform/native/QuickCryptography';

@@ -6,7 +6,7 @@ import {createNodePlatform} from './platform/createNodePlatform';
 
 const databaseDrivers = [];
 
-/** A fresh install on a simulated phone. Its files are deleted after the test. */
+/** A fresh install on a simulated phone. Its files are deleted after the test file. */
 export function createTestPlatform(overrides = {}) {
   const platform = createNodePlatform(fs.mkdtempSync(path.join(os.tmpdir(), 'cashfold-')));
   databaseDrivers.push(platform.databaseDriver);

@@ -4,7 +4,7 @@ import {parseISO} from 'date-fns/parseISO';
 import type {InlineDateTimePickerProps} from '@platform/DateTimePicker';
 
 export function BrowserDateTimePicker(props: InlineDateTimePickerProps) {
-  const {mode, value, minimumDate, maximumDate, accentColor, colorScheme, onChange} = props;
+  const {mode, value, maximumDate, accentColor, colorScheme, onChange} = props;
   const pattern = mode === 'date' ? 'yyyy-MM-dd' : "yyyy-MM-dd'T'HH:mm";
   return (
     <input
@@ -12,7 +12,6 @@ export function BrowserDateTimePicker(props: InlineDateTimePickerProps) {
       type={mode === 'date' ? 'date' : 'datetime-local'}
       aria-label={props.accessibilityLabel}
       defaultValue={format(value, pattern)}
-      min={minimumDate && format(minimumDate, pattern)}
       max={maximumDate && format(maximumDate, pattern)}
       style={{accentColor, colorScheme}}
       className="date-time-picker"

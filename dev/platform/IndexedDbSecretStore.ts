@@ -2,7 +2,7 @@ import {clear, createStore, del, get, set, type UseStore} from 'idb-keyval';
 
 import type {SecretName, SecretStore} from '@platform/SecretStore';
 
-/** Stores secrets in plaintext. The preview is no place for real records. */
+/** Stores secrets in plaintext. The preview must not hold real records. */
 export class IndexedDbSecretStore implements SecretStore {
   private readonly store: UseStore;
 

@@ -1,13 +1,10 @@
 import {splitIntoBatches} from '@domain/splitIntoBatches';
 import type {SqlExecutor, SqlValue} from '@platform/DatabaseDriver';
 
+import {createPlaceholders} from './createPlaceholders';
+
 // Keeps a statement far below SQLite's limit of 32,766 bound parameters.
 const ROWS_PER_STATEMENT = 250;
-
-/** Returns one `?` per value, separated by commas. */
-export function createPlaceholders(values: readonly SqlValue[]): string {
-  return values.map(() => '?').join(', ');
-}
 
 /** Inserts many rows per statement. `createSql` receives the placeholders of the VALUES clause. */
 export async function insertRows(

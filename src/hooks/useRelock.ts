@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 
 import {usePlatform} from '@platform/PlatformContext';
 import {useAppDispatch} from '@store/hooks';
-import {enterBackground, enterForeground} from '@store/slices/lockSlice';
+import {backgroundEntered, foregroundEntered} from '@store/slices/lockSlice';
 
 /** Times each stay in the background. `inactive` is ignored: iOS reports it during a prompt. */
 export function useRelock(): void {
@@ -17,9 +17,9 @@ export function useRelock(): void {
           monotonicTimeMs: clock.getMonotonicTimeMs(),
         };
         if (state === 'background') {
-          dispatch(enterBackground(now));
+          dispatch(backgroundEntered(now));
         } else if (state === 'active') {
-          dispatch(enterForeground(now));
+          dispatch(foregroundEntered(now));
         }
       }),
     [appLifecycle, clock, dispatch],

@@ -5,10 +5,10 @@ import {Keyboard} from 'react-native';
 
 import {toErrorPayload} from '@domain/AppError';
 import {createSetupFormSchema, findFieldError, type SetupMode} from '@domain/sync/setupForm';
-import type {SyncAccountInput} from '@domain/sync/syncCode';
+import type {SyncAccountInput} from '@domain/sync/syncState';
 import {usePlatform} from '@platform/PlatformContext';
 import {useAppDispatch} from '@store/hooks';
-import {cancelSyncSetup} from '@store/syncThunks';
+import {cancelSyncSetup} from '@store/thunks/syncThunks';
 
 import {useDiscardGuard} from './useDiscardGuard';
 import {useErrorToast} from './useErrorToast';

@@ -1,7 +1,7 @@
 import {isSameDay} from 'date-fns/isSameDay';
 import {useTranslation} from 'react-i18next';
 
-import type {SyncStatus} from '@domain/sync/syncStatus';
+import type {SyncStatus} from '@domain/sync/syncState';
 import type {Timestamp} from '@domain/timestamps';
 import {useFormatter} from '@i18n/FormatterContext';
 import {usePlatform} from '@platform/PlatformContext';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 
 import {useAppDispatch} from '@store/hooks';
-import {setSyncEnabled} from '@store/syncThunks';
+import {setSyncEnabled} from '@store/thunks/syncThunks';
 
 import {useErrorToast} from './useErrorToast';
 

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useSettings} from '@hooks/useSettings';
 import {useListContainersQuery} from '@store/endpoints/containerEndpoints';
 
-/** Opens Count for the last-used container in its last mode, or New container when none exists. */
+/** The center button's action: repeats `lastCount`, or creates the first container. */
 export function useCountShortcut(): {label: string; onPress(): void} {
   const {t} = useTranslation();
   const navigation = useNavigation();

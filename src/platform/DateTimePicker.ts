@@ -3,7 +3,6 @@ import type {ComponentType} from 'react';
 export interface DateTimePickerOptions {
   mode: 'date' | 'datetime';
   value: Date;
-  minimumDate?: Date;
   maximumDate?: Date;
 }
 

@@ -4,7 +4,7 @@ import type {PlatformServices} from '@platform/PlatformServices';
 import {BackupExportService} from './backup/BackupExportService';
 import {BackupImportService} from './backup/BackupImportService';
 import {DraftService} from './draft/DraftService';
-import {ExportService} from './export/ExportService';
+import {CsvExportService} from './export/CsvExportService';
 import {HistoryService} from './history/HistoryService';
 import {InsightsService} from './insights/InsightsService';
 import {ContainerService} from './ledger/ContainerService';
@@ -24,9 +24,9 @@ export function createServices(platform: PlatformServices, database = new Databa
     backupExportService: new BackupExportService(database, platform),
     backupImportService: new BackupImportService(database, platform, storageService, syncService),
     containerService: new ContainerService(database, clock),
+    csvExportService: new CsvExportService(database, platform),
     denominationService: new DenominationService(database, clock),
     draftService: new DraftService(database),
-    exportService: new ExportService(database, platform),
     historyService: new HistoryService(database),
     insightsService: new InsightsService(database, clock),
     ledgerService: new LedgerService(database, clock),

@@ -38,7 +38,7 @@ export function createStore(services: Services) {
   });
 }
 
-export type AppStore = ReturnType<typeof createStore>;
+type AppStore = ReturnType<typeof createStore>;
 export type RootState = ReturnType<typeof combinedReducer>;
 export type AppDispatch = AppStore['dispatch'];
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;

@@ -14,7 +14,7 @@ export class InMemorySecretStore {
   }
 }
 
-/** Stands still at Friday, 8 January 2027, 09:41 UTC until a test changes it. */
+/** Fixed at Friday, 8 January 2027, 09:41 UTC until a test changes it. */
 export class FakeClock {
   private wallTimeMs = Date.parse('2027-01-08T09:41:00.000Z');
   private monotonicTimeMs = 0;

@@ -21,7 +21,7 @@ export function createDevice(server) {
 }
 
 /** Creates an account from `device` and completes the first sync. */
-export async function startSync(device) {
+async function startSync(device) {
   await device.syncSetupService.startSync({serverUrl: SERVER_URL, syncKey: SYNC_KEY});
   await device.syncService.syncNow();
 }

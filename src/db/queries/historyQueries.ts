@@ -3,7 +3,7 @@ import type {FlowTotal, HistoryCursor, HistoryFilter} from '@domain/history/hist
 import type {Transaction} from '@domain/ledger/transaction';
 import type {SqlExecutor} from '@platform/DatabaseDriver';
 
-import {createPlaceholders} from '../insertRows';
+import {createPlaceholders} from '../createPlaceholders';
 import {CONTAINER_FLOW_EXPRESSION, FLOW_EXPRESSION} from './flowExpression';
 import {createHistoryCondition} from './historyConditions';
 import {toTransaction, TRANSACTION_COLUMNS, type TransactionRow} from './transactionQueries';

@@ -3,7 +3,8 @@ import {createHolding, type Holding, type SignedHolding} from '@domain/ledger/ho
 import type {Transaction} from '@domain/ledger/transaction';
 import type {SqlExecutor, SqlValue} from '@platform/DatabaseDriver';
 
-import {createPlaceholders, insertRows} from '../insertRows';
+import {createPlaceholders} from '../createPlaceholders';
+import {insertRows} from '../insertRows';
 import {DENOMINATION_COLUMNS, type DenominationRow, toDenomination} from './denominationQueries';
 
 export function selectSignedHoldings(

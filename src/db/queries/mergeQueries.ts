@@ -1,7 +1,7 @@
 import type {TransactionWithLines} from '@domain/ledger/transaction';
 import type {SqlExecutor} from '@platform/DatabaseDriver';
 
-import {createPlaceholders} from '../insertRows';
+import {createPlaceholders} from '../createPlaceholders';
 import {toTransaction, TRANSACTION_COLUMNS, type TransactionRow} from './transactionQueries';
 
 /** Lines are immutable, so each local version shares the `lines` array of its remote version. */

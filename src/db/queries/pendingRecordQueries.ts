@@ -1,7 +1,8 @@
 import type {EntityType} from '@domain/sync/syncEntity';
+import type {Timestamp} from '@domain/timestamps';
 import type {SqlExecutor} from '@platform/DatabaseDriver';
 
-import {createPlaceholders} from '../insertRows';
+import {createPlaceholders} from '../createPlaceholders';
 
 const TABLE_NAMES: Record<EntityType, string> = {
   container: 'containers',
@@ -46,4 +47,22 @@ export async function markAllRecordsPending(executor: SqlExecutor): Promise<void
   for (const tableName of Object.values(TABLE_NAMES)) {
     await executor.execute(`UPDATE ${tableName} SET is_pending = 1 WHERE is_pending = 0`);
   }
+}
+
+/** Whether a record that the sync server lacks was last changed strictly between the two times. */
+export async function hasPendingChangeBetween(
+  executor: SqlExecutor,
+  startAt: Timestamp,
+  endAt: Timestamp,
+): Promise<boolean> {
+  const rows = await executor.execute(
+    `SELECT 1 FROM (
+       SELECT updated_at FROM containers WHERE is_pending = 1
+       UNION ALL SELECT updated_at FROM denominations WHERE is_pending = 1
+       UNION ALL SELECT updated_at FROM transactions WHERE is_pending = 1
+     )
+     WHERE updated_at > ? AND updated_at < ? LIMIT 1`,
+    [startAt, endAt],
+  );
+  return rows.length > 0;
 }

@@ -1,6 +1,7 @@
 import type {SqlExecutor} from '@platform/DatabaseDriver';
 
-import {createPlaceholders, insertRows} from '../insertRows';
+import {createPlaceholders} from '../createPlaceholders';
+import {insertRows} from '../insertRows';
 
 interface StagedRecord {
   /** Increases in the order of staging. */

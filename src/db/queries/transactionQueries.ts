@@ -3,7 +3,8 @@ import {normalizeSearchText} from '@domain/searchText';
 import {EPOCH_TIMESTAMP, type Timestamp} from '@domain/timestamps';
 import type {SqlExecutor} from '@platform/DatabaseDriver';
 
-import {createPlaceholders, insertRows, type UpsertOptions} from '../insertRows';
+import {createPlaceholders} from '../createPlaceholders';
+import {insertRows, type UpsertOptions} from '../insertRows';
 
 export type TransactionRow = Omit<Transaction, 'undone'> & {undone: number};
 
@@ -12,7 +13,7 @@ export const TRANSACTION_COLUMNS = `id, type, source_container_id AS sourceConta
   total_minor AS totalMinor, currency_code AS currencyCode, note, undone, undone_at AS undoneAt,
   updated_at AS updatedAt`;
 
-export const LINE_COLUMNS = `id, transaction_id AS transactionId, denomination_id AS denominationId,
+const LINE_COLUMNS = `id, transaction_id AS transactionId, denomination_id AS denominationId,
   value_minor AS valueMinor, quantity, direction`;
 
 export function toTransaction(row: TransactionRow): Transaction {
@@ -141,4 +142,9 @@ export async function deleteOrphanedTransactions(executor: SqlExecutor): Promise
        AND COALESCE(source_container_id, target_container_id) IN deleted_containers
        AND COALESCE(target_container_id, source_container_id) IN deleted_containers`,
   );
+}
+
+export async function selectAllTransactionIds(executor: SqlExecutor): Promise<string[]> {
+  const rows = await executor.execute<{id: string}>('SELECT id FROM transactions ORDER BY id');
+  return rows.map(row => row.id);
 }

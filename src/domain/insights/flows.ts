@@ -5,7 +5,7 @@ export interface FlowBucket extends Flow {
   startAt: Timestamp;
 }
 
-export interface IntervalFlow extends FlowBucket {
+interface IntervalFlow extends FlowBucket {
   bucketStartAt: Timestamp;
 }
 

@@ -37,7 +37,7 @@ const CALENDAR_FUNCTIONS = {
 };
 
 /** A bucket is one pair of bars. Each of its intervals is one segment of the balance line. */
-export interface Timeline {
+interface Timeline {
   startAt: Timestamp;
   bucketUnit: BucketUnit;
   intervals: {bucketStartAt: Timestamp; startAt: Timestamp}[];

@@ -43,7 +43,7 @@ export class InsufficientHoldingError extends AppError {
   constructor(denominationId: string, quantity: number, availableCount: number) {
     super(
       `quantity ${quantity} exceeds availableCount ${availableCount} for denominationId ${denominationId}`,
-      {code: 'insufficientHolding', availableCount},
+      {code: 'insufficientHolding'},
     );
   }
 }

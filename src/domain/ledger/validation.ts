@@ -84,7 +84,7 @@ function assertContainerAccepts(container: ContainerSummary, transaction: Transa
   }
 }
 
-/** A line's quantity is at most the count in the container that it leaves. */
+/** No line takes more out of a container than the container holds. */
 function assertQuantitiesAvailable(transaction: TransactionWithLines, holdings: SignedHolding[]) {
   const decrements = getHoldingChanges(transaction).filter(change => change.signedCount < 0);
   for (const decrement of decrements) {

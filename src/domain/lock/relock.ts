@@ -6,8 +6,11 @@ export interface ClockReading {
 }
 
 /** Both clocks count, because one stops while the device sleeps and the user can set the other. */
-export function isRelockRequired(leftAt: ClockReading, returnedAt: ClockReading): boolean {
-  const wallElapsedMs = returnedAt.wallTimeMs - leftAt.wallTimeMs;
-  const monotonicElapsedMs = returnedAt.monotonicTimeMs - leftAt.monotonicTimeMs;
+export function isRelockRequired(
+  backgroundedAt: ClockReading,
+  foregroundedAt: ClockReading,
+): boolean {
+  const wallElapsedMs = foregroundedAt.wallTimeMs - backgroundedAt.wallTimeMs;
+  const monotonicElapsedMs = foregroundedAt.monotonicTimeMs - backgroundedAt.monotonicTimeMs;
   return wallElapsedMs < 0 || Math.max(wallElapsedMs, monotonicElapsedMs) > BACKGROUND_TIMEOUT_MS;
 }

@@ -1,7 +1,7 @@
 import catalogJson from '@assets/catalog/denominations.json';
 
 /** Face values are in minor units, descending. */
-export interface CatalogCurrency {
+interface CatalogCurrency {
   /** The ISO 4217 number of fraction digits. `Intl` disagrees with it for some currencies. */
   minorUnit: number;
   bills: number[];

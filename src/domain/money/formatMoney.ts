@@ -81,7 +81,7 @@ export function formatAmount(
   );
 }
 
-export interface AmountParts {
+interface AmountParts {
   prefix: string;
   /** The decimal separator and the digits after it. Empty when the amount shows no fraction. */
   fraction: string;

@@ -5,10 +5,10 @@ import {formatNumber, getNarrowSymbol} from './formatMoney';
 export const MAX_AMOUNT_MINOR = 10 ** 15;
 export const MAX_AMOUNT_TEXT_LENGTH = 30;
 
-export type AmountErrorCode =
+type AmountErrorCode =
   'amountEmpty' | 'amountInvalid' | 'amountAmbiguous' | 'amountTooPrecise' | 'amountTooLarge';
 
-export type ParsedAmount =
+type ParsedAmount =
   {isValid: true; amountMinor: number} | {isValid: false; error: {code: AmountErrorCode}};
 
 // Arabic-Indic, Persian, Devanagari, Bengali and full-width digits.

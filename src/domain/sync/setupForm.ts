@@ -3,7 +3,8 @@ import {z} from 'zod';
 import type {ErrorPayload} from '../AppError';
 import {areSecretsEqual, isSecretTooShort} from '../secretText';
 import {parseServerUrl} from './serverUrl';
-import {parseSyncCode, type SyncAccountInput} from './syncCode';
+import {parseSyncCode} from './syncCode';
+import type {SyncAccountInput} from './syncState';
 
 export type SetupMode = 'start' | 'join';
 

@@ -5,13 +5,6 @@ const SYNC_CODE_PATTERN = new RegExp(`^[${CROCKFORD_ALPHABET}]{${SYNC_CODE_LENGT
 // Keyboards and note apps replace hyphens with typographic dashes.
 const SEPARATOR_PATTERN = /[\s\-\u2010-\u2015]/g;
 
-/** What a device needs to reach an account. `syncCode` is in its canonical form. */
-export interface SyncAccountInput {
-  serverUrl: string;
-  syncCode: string;
-  syncKey: string;
-}
-
 /** One character per byte. 256 is a multiple of the alphabet's size, so none is more likely. */
 export function createSyncCode(randomBytes: Uint8Array): string {
   return Array.from(randomBytes, byte =>

@@ -20,8 +20,8 @@ import type {
   TextEncoding,
 } from '../Cryptography';
 
-const AUTH_TAG_LENGTH = 16;
-const CIPHER_CHUNK_LENGTH = 4 * 1024 * 1024;
+const AUTH_TAG_LENGTH_BYTES = 16;
+const CIPHER_CHUNK_LENGTH_BYTES = 4 * 1024 * 1024;
 
 type KeyCallback = (error: Error | null, key?: Uint8Array) => void;
 
@@ -33,8 +33,8 @@ function promisifyKeyDerivation(deriveKey: (callback: KeyCallback) => void): Pro
 
 /** `update` copies its input and allocates its result, so chunks bound the peak memory use. */
 function runCipher(cipher: Cipher | Decipher, input: Uint8Array, output: Uint8Array): void {
-  for (let offset = 0; offset < input.length; offset += CIPHER_CHUNK_LENGTH) {
-    output.set(cipher.update(input.subarray(offset, offset + CIPHER_CHUNK_LENGTH)), offset);
+  for (let offset = 0; offset < input.length; offset += CIPHER_CHUNK_LENGTH_BYTES) {
+    output.set(cipher.update(input.subarray(offset, offset + CIPHER_CHUNK_LENGTH_BYTES)), offset);
   }
   // GCM is a stream mode: `final` computes or verifies the tag and returns no bytes.
   cipher.final();
@@ -64,22 +64,24 @@ export class QuickCryptography implements Cryptography {
   }
 
   encryptAesGcm(plaintext: Uint8Array, {key, iv, associatedData}: AesGcmParameters): Uint8Array {
-    const cipher = createCipheriv('aes-256-gcm', key, iv, {authTagLength: AUTH_TAG_LENGTH});
+    const cipher = createCipheriv('aes-256-gcm', key, iv, {authTagLength: AUTH_TAG_LENGTH_BYTES});
     cipher.setAAD(Buffer.from(associatedData));
-    const ciphertext = new Uint8Array(plaintext.length + AUTH_TAG_LENGTH);
+    const ciphertext = new Uint8Array(plaintext.length + AUTH_TAG_LENGTH_BYTES);
     runCipher(cipher, plaintext, ciphertext);
     ciphertext.set(cipher.getAuthTag(), plaintext.length);
     return ciphertext;
   }
 
   decryptAesGcm(ciphertext: Uint8Array, {key, iv, associatedData}: AesGcmParameters): Uint8Array {
-    const tagOffset = ciphertext.length - AUTH_TAG_LENGTH;
+    const tagOffset = ciphertext.length - AUTH_TAG_LENGTH_BYTES;
     if (tagOffset < 0) {
       throw new RangeError(
-        `ciphertext length ${ciphertext.length} is below the tag length ${AUTH_TAG_LENGTH}`,
+        `ciphertext length ${ciphertext.length} is below the tag length ${AUTH_TAG_LENGTH_BYTES}`,
       );
     }
-    const decipher = createDecipheriv('aes-256-gcm', key, iv, {authTagLength: AUTH_TAG_LENGTH});
+    const decipher = createDecipheriv('aes-256-gcm', key, iv, {
+      authTagLength: AUTH_TAG_LENGTH_BYTES,
+    });
     decipher.setAAD(Buffer.from(associatedData));
     decipher.setAuthTag(Buffer.from(ciphertext.subarray(tagOffset)));
     const plaintext = new Uint8Array(tagOffset);

@@ -6,7 +6,7 @@ import type {Cryptography} from '../Cryptography';
  * Files cross the native boundary as base64, because react-native-fs converts every other encoding
  * in JavaScript. Slices keep those strings within Android's Java heap.
  */
-const SLICE_LENGTH = 3 * 1024 * 1024;
+const SLICE_LENGTH_BYTES = 3 * 1024 * 1024;
 
 export type TextConverter = Pick<Cryptography, 'convertBytesToText' | 'convertTextToBytes'>;
 
@@ -19,7 +19,7 @@ export async function readFileBytes(
   const bytes = new Uint8Array(size);
   let offset = 0;
   while (offset < size) {
-    const base64 = await read(path, SLICE_LENGTH, offset, 'base64');
+    const base64 = await read(path, SLICE_LENGTH_BYTES, offset, 'base64');
     const slice = converter.convertTextToBytes(base64, 'base64');
     if (slice.length === 0) {
       throw new Error(`${path} ended at offset ${offset}, before its size ${size}`);
@@ -37,8 +37,8 @@ export async function writeFileBytes(
   converter: TextConverter,
 ): Promise<void> {
   await writeFile(path, '', 'base64');
-  for (let offset = 0; offset < bytes.length; offset += SLICE_LENGTH) {
-    const slice = bytes.subarray(offset, offset + SLICE_LENGTH);
+  for (let offset = 0; offset < bytes.length; offset += SLICE_LENGTH_BYTES) {
+    const slice = bytes.subarray(offset, offset + SLICE_LENGTH_BYTES);
     await appendFile(path, converter.convertBytesToText(slice, 'base64'), 'base64');
   }
 }

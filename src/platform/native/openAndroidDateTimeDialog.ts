@@ -16,10 +16,7 @@ function openDialog(props: AndroidNativeProps): Promise<Date | null> {
   });
 }
 
-function clampDate(date: Date, {minimumDate, maximumDate}: DateTimePickerOptions): Date {
-  if (minimumDate && date < minimumDate) {
-    return minimumDate;
-  }
+function clampDate(date: Date, {maximumDate}: DateTimePickerOptions): Date {
   return maximumDate && date > maximumDate ? maximumDate : date;
 }
 

@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 
 import {useGetSyncOverviewQuery} from '@store/endpoints/syncEndpoints';
 import {useAppDispatch} from '@store/hooks';
-import {requestSync} from '@store/syncThunks';
+import {requestSync} from '@store/thunks/syncThunks';
 
 /** Pulls the other devices' transactions, so that the count is checked against current holdings. */
 export function useSyncOnMount(): void {

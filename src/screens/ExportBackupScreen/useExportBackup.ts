@@ -5,8 +5,8 @@ import {useForm} from 'react-hook-form';
 import type {ExportedBackup} from '@domain/backup/backup';
 import {useDiscardGuard} from '@hooks/useDiscardGuard';
 import {useErrorToast} from '@hooks/useErrorToast';
-import {createBackup} from '@store/backupThunks';
 import {useAppDispatch} from '@store/hooks';
+import {createBackup} from '@store/thunks/backupThunks';
 
 import {passphraseFormSchema, type PassphraseFormValues} from './passphraseFormSchema';
 

@@ -6,8 +6,8 @@ import type {ExportedBackup} from '@domain/backup/backup';
 import type {FileDestination} from '@domain/fileDestination';
 import {useErrorToast} from '@hooks/useErrorToast';
 import {useUpdateSettings} from '@hooks/useSettings';
-import {sendBackup} from '@store/backupThunks';
 import {useAppDispatch} from '@store/hooks';
+import {sendBackup} from '@store/thunks/backupThunks';
 
 export function useSendBackup(backup: ExportedBackup, onSent: () => void) {
   const {t} = useTranslation();

@@ -8,7 +8,7 @@ import type {CsvExportRequest} from '@domain/history/csvExport';
 import type {HistoryFilter} from '@domain/history/history';
 import {useFormatter} from '@i18n/FormatterContext';
 import {useAppDispatch} from '@store/hooks';
-import {exportHistory} from '@store/thunks/exportHistory';
+import {exportHistory} from '@store/thunks/historyThunks';
 
 type ExportState = {status: 'idle'} | {status: 'running'; exportedCount: number};
 

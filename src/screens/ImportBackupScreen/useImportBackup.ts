@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {showSuccessToast} from '@components/toast';
 import {type ErrorPayload, toErrorPayload} from '@domain/AppError';
 import type {BackupContents, ImportTarget, PickedBackup} from '@domain/backup/backup';
-import {importBackup, pickBackup, prepareImport} from '@store/backupThunks';
 import {useAppDispatch} from '@store/hooks';
+import {importBackup, pickBackup, prepareImport} from '@store/thunks/backupThunks';
 
 type ImportStep =
   | {name: 'file'}

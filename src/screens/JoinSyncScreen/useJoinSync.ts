@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 
 import {showSuccessToast} from '@components/toast';
 import type {JoinPreview, JoinStrategy} from '@domain/sync/joinPreview';
-import type {SyncAccountInput} from '@domain/sync/syncCode';
+import type {SyncAccountInput} from '@domain/sync/syncState';
 import {useSyncSetupForm} from '@hooks/useSyncSetupForm';
 import {useAppDispatch} from '@store/hooks';
-import {completeJoin, prepareJoin} from '@store/syncThunks';
+import {completeJoin, prepareJoin} from '@store/thunks/syncThunks';
 
 export function useJoinSync() {
   const {t} = useTranslation();

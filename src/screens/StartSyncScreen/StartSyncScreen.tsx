@@ -8,12 +8,12 @@ import {ServerAddressField} from '@components/molecules/ServerAddressField';
 import {DiscardDialog} from '@components/organisms/DiscardDialog';
 import {ScrollContent} from '@components/templates/ScrollContent';
 import {StackScreen} from '@components/templates/StackScreen';
-import type {SyncAccountInput} from '@domain/sync/syncCode';
+import type {SyncAccountInput} from '@domain/sync/syncState';
 import {useSyncSetupForm} from '@hooks/useSyncSetupForm';
 import {useTextFieldProps} from '@hooks/useTextFieldProps';
 import type {ScreenProps} from '@navigation/types';
 import {useAppDispatch} from '@store/hooks';
-import {startSync} from '@store/syncThunks';
+import {startSync} from '@store/thunks/syncThunks';
 
 export function StartSyncScreen({navigation}: ScreenProps<'StartSync'>) {
   const {t} = useTranslation();

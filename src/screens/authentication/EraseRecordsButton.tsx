@@ -5,7 +5,7 @@ import {TextButton} from '@components/atoms/TextButton';
 import {TypedConfirmDialog} from '@components/organisms/TypedConfirmDialog';
 import {useEraseRecordsMutation} from '@store/endpoints/storageEndpoints';
 import {useAppDispatch} from '@store/hooks';
-import {resetAppState} from '@store/resetAppState';
+import {resetAppState} from '@store/thunks/resetAppState';
 import type {ColorName} from '@theme';
 
 type EraseReason = 'forgotPin' | 'startOver';

@@ -1,7 +1,7 @@
 import {millisecondsInDay} from 'date-fns/constants';
 
 import type {Database} from '@db/Database';
-import {hasPendingChangeBetween} from '@db/queries/backupQueries';
+import {hasPendingChangeBetween} from '@db/queries/pendingRecordQueries';
 import {selectSettings} from '@db/queries/settingsQueries';
 import {getErrorMessage} from '@domain/AppError';
 import {type ExportedBackup, getBackupFileName} from '@domain/backup/backup';

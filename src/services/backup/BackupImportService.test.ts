@@ -126,7 +126,9 @@ it('reports progress after each inserted batch', async () => {
   const contents = await backupImportService.decryptBackup(backup, PASSPHRASE);
   const fractions = [];
 
-  await backupImportService.importBackup(contents, fraction => fractions.push(fraction));
+  await backupImportService.importBackup(contents, {
+    onProgress: fraction => fractions.push(fraction),
+  });
 
   expect(fractions).toEqual([0.45, 0.9, 1]);
 });

@@ -1,7 +1,8 @@
 import type {Database} from '@db/Database';
-import {deleteAllRecords, selectRecordCounts} from '@db/queries/backupQueries';
+import {selectRecordCounts} from '@db/queries/backupQueries';
 import {selectLiveContainers} from '@db/queries/containerQueries';
 import {selectAllDenominations} from '@db/queries/denominationQueries';
+import {deleteAllRecords} from '@db/queries/ledgerQueries';
 import {upsertSyncState} from '@db/queries/syncStateQueries';
 import {getErrorMessage} from '@domain/AppError';
 import {
@@ -22,6 +23,12 @@ import type {SyncService} from '../sync/SyncService';
 import {BackupCodec} from './BackupCodec';
 import {insertBackupContents} from './insertBackupContents';
 import {validatePayload} from './validatePayload';
+
+interface ImportOptions {
+  /** Disconnects from sync first, so that the import changes only this device. */
+  shouldDisconnect?: boolean;
+  onProgress?: ProgressListener;
+}
 
 function throwReadError(error: unknown): never {
   throw new BackupReadError(getErrorMessage(error));
@@ -78,7 +85,13 @@ export class BackupImportService {
   }
 
   /** Replaces all records in one database transaction. */
-  async importBackup(contents: BackupContents, onProgress?: ProgressListener): Promise<void> {
+  async importBackup(
+    contents: BackupContents,
+    {shouldDisconnect = false, onProgress}: ImportOptions = {},
+  ): Promise<void> {
+    if (shouldDisconnect) {
+      await this.syncService.disconnect();
+    }
     const target = await this.getImportTarget();
     switch (target.kind) {
       case 'unreadable':

@@ -1,8 +1,8 @@
 import {upsertContainers} from '@db/queries/containerQueries';
+import {deleteAllDeletionNotices} from '@db/queries/deletionNoticeQueries';
 import {upsertDenominations} from '@db/queries/denominationQueries';
 import {rebuildAllHoldings, selectContainerTotals} from '@db/queries/holdingQueries';
 import {upsertSettings} from '@db/queries/settingsQueries';
-import {deleteAllDeletionNotices} from '@db/queries/syncStateQueries';
 import {upsertTransactions} from '@db/queries/transactionQueries';
 import type {BackupContents} from '@domain/backup/backup';
 import {InvalidBackupContentsError} from '@domain/backup/errors';

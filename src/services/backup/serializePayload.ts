@@ -1,7 +1,7 @@
-import {selectAllTransactionIds, selectExportedContainerIds} from '@db/queries/backupQueries';
+import {selectExportedContainerIds} from '@db/queries/backupQueries';
 import {selectAllContainers} from '@db/queries/containerQueries';
 import {selectAllDenominations} from '@db/queries/denominationQueries';
-import {selectTransactionsWithLines} from '@db/queries/transactionQueries';
+import {selectAllTransactionIds, selectTransactionsWithLines} from '@db/queries/transactionQueries';
 import {
   BACKUP_FORMAT_VERSION,
   type BackupSummary,

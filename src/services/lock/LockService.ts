@@ -63,7 +63,8 @@ export class LockService {
   async verifyPin(pin: string): Promise<void> {
     const pinHash = await this.getPinHash();
     try {
-      // Stored before the comparison, so that neither a kill nor a full disk gives a free attempt.
+      // Stored before the comparison, so that process termination or a full disk cannot leave an
+      // attempt uncounted.
       await this.recordFailedAttempt();
       if (!(await compare(pin, pinHash))) {
         throw new WrongPinError();

@@ -70,9 +70,9 @@ describe('with an unreadable database', () => {
       ({databaseDriver}) =>
         fs.writeFileSync(databaseDriver.getFilePath(DATABASE_FILE_NAME), 'x'.repeat(8192)),
     ],
-  ])('rejects and changes nothing when %s', async (_description, damageDevice) => {
+  ])('rejects and changes nothing when %s', async (_description, corruptStorage) => {
     const {platform, storageService} = await createClosedFixture();
-    await damageDevice(platform);
+    await corruptStorage(platform);
     const expectedBytes = readDatabaseFiles(platform);
     const expectedSecrets = new Map(platform.secretStore.secrets);
 

@@ -9,7 +9,7 @@ import type {AesGcmParameters, Cryptography} from '@platform/Cryptography';
 
 import type {SyncKeys} from './deriveSyncKeys';
 
-const IV_LENGTH = 12;
+const IV_LENGTH_BYTES = 12;
 
 export class RecordCipher {
   private readonly key: Uint8Array;
@@ -28,14 +28,14 @@ export class RecordCipher {
   }
 
   encryptRecord(header: RecordHeader, plaintext: string): SyncRecord {
-    const iv = this.cryptography.generateRandomBytes(IV_LENGTH);
+    const iv = this.cryptography.generateRandomBytes(IV_LENGTH_BYTES);
     const encryptedBytes = this.cryptography.encryptAesGcm(
       this.cryptography.convertTextToBytes(plaintext, 'utf8'),
       this.getParameters(header, iv),
     );
-    const bytes = new Uint8Array(IV_LENGTH + encryptedBytes.length);
+    const bytes = new Uint8Array(IV_LENGTH_BYTES + encryptedBytes.length);
     bytes.set(iv);
-    bytes.set(encryptedBytes, IV_LENGTH);
+    bytes.set(encryptedBytes, IV_LENGTH_BYTES);
     return {...header, ciphertext: this.cryptography.convertBytesToText(bytes, 'base64')};
   }
 
@@ -44,8 +44,8 @@ export class RecordCipher {
     try {
       const bytes = this.cryptography.convertTextToBytes(record.ciphertext, 'base64');
       const plaintextBytes = this.cryptography.decryptAesGcm(
-        bytes.subarray(IV_LENGTH),
-        this.getParameters(record, bytes.slice(0, IV_LENGTH)),
+        bytes.subarray(IV_LENGTH_BYTES),
+        this.getParameters(record, bytes.slice(0, IV_LENGTH_BYTES)),
       );
       return this.cryptography.convertBytesToText(plaintextBytes, 'utf8');
     } catch {

@@ -1,4 +1,4 @@
-import type {SyncEvent} from '@domain/sync/syncStatus';
+import type {SyncEvent} from '@domain/sync/syncState';
 import type {Unsubscribe} from '@platform/PlatformServices';
 
 export class SyncEventEmitter {

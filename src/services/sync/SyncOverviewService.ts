@@ -1,10 +1,6 @@
-import {
-  deleteDeletionNotices,
-  selectDeletionNotices,
-  selectSyncState,
-  upsertSyncState,
-} from '@db/queries/syncStateQueries';
-import type {SyncOverview} from '@domain/sync/syncStatus';
+import {deleteDeletionNotices, selectDeletionNotices} from '@db/queries/deletionNoticeQueries';
+import {selectSyncState, upsertSyncState} from '@db/queries/syncStateQueries';
+import type {SyncOverview} from '@domain/sync/syncState';
 
 import type {SyncContext} from './SyncContext';
 import {findCredentials} from './syncCredentials';

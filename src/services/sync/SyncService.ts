@@ -2,7 +2,7 @@ import {SyncApiClient} from '@api/SyncApiClient';
 import {upsertSyncState} from '@db/queries/syncStateQueries';
 import {type ErrorPayload, toErrorPayload} from '@domain/AppError';
 import {InvalidTokenError} from '@domain/sync/errors';
-import {INITIAL_SYNC_STATE} from '@domain/sync/syncStatus';
+import {INITIAL_SYNC_STATE} from '@domain/sync/syncState';
 
 import {prepareFullResync} from './prepareFullResync';
 import {revokeTokenInBackground} from './revokeTokenInBackground';

@@ -6,7 +6,7 @@ import {splitIntoBatches} from '@domain/splitIntoBatches';
 import {assertNotCancelled, InvalidTokenError, ResetRequiredError} from '@domain/sync/errors';
 import {splitIntoRequests} from '@domain/sync/splitIntoRequests';
 import {ENTITY_TYPES, type EntityType, type RecordError} from '@domain/sync/syncEntity';
-import type {SyncProgress} from '@domain/sync/syncStatus';
+import type {SyncProgress} from '@domain/sync/syncState';
 import {toTimestamp} from '@domain/timestamps';
 import type {SqlExecutor} from '@platform/DatabaseDriver';
 

@@ -1,6 +1,6 @@
 import {SyncApiClient} from '@api/SyncApiClient';
-import {deleteAllRecords} from '@db/queries/backupQueries';
 import {selectAllContainers} from '@db/queries/containerQueries';
+import {deleteAllRecords} from '@db/queries/ledgerQueries';
 import {deleteAllStagedRecords} from '@db/queries/stagedRecordQueries';
 import {upsertSyncState} from '@db/queries/syncStateQueries';
 import type {Container} from '@domain/ledger/container';
@@ -10,8 +10,8 @@ import {
   SyncCancelledError,
 } from '@domain/sync/errors';
 import {createJoinPreview, type JoinPreview, type JoinStrategy} from '@domain/sync/joinPreview';
-import {createSyncCode, SYNC_CODE_LENGTH, type SyncAccountInput} from '@domain/sync/syncCode';
-import {INITIAL_SYNC_STATE} from '@domain/sync/syncStatus';
+import {createSyncCode, SYNC_CODE_LENGTH} from '@domain/sync/syncCode';
+import {INITIAL_SYNC_STATE, type SyncAccountInput} from '@domain/sync/syncState';
 import type {SqlExecutor} from '@platform/DatabaseDriver';
 
 import {deriveSyncKeys} from './deriveSyncKeys';

@@ -1,3 +1,5 @@
+import {eraseDevice} from '@services/storage/eraseDevice';
+
 import {baseApi, createCommandFn} from '../baseApi';
 
 export const {useEraseRecordsMutation, useOpenDatabaseQuery} = baseApi.injectEndpoints({
@@ -11,14 +13,7 @@ export const {useEraseRecordsMutation, useOpenDatabaseQuery} = baseApi.injectEnd
       }),
     }),
     eraseRecords: build.mutation<null, void>({
-      queryFn: createCommandFn(async ({storageService, syncService, syncSetupService}) => {
-        // A setup that completed later would sync the records back to a device without a lock.
-        syncSetupService.cancelSetup();
-        // Stops any running sync. It rejects when the database or the credentials are unreadable,
-        // and erasing deletes both.
-        await syncService.disconnect().catch(() => undefined);
-        await storageService.eraseRecords();
-      }),
+      queryFn: createCommandFn(eraseDevice),
     }),
   }),
 });

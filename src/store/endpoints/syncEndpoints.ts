@@ -1,4 +1,4 @@
-import type {SyncOverview} from '@domain/sync/syncStatus';
+import type {SyncOverview} from '@domain/sync/syncState';
 
 import {baseApi, createCommandFn, createQueryFn} from '../baseApi';
 

@@ -16,15 +16,15 @@ export const lockSlice = createSlice({
   initialState,
   reducers: {
     /** Ignores an earlier session's id, so a check that outlasts a relock cannot unlock. */
-    authenticateSession(state, {payload: sessionId}: PayloadAction<number>) {
+    sessionAuthenticated(state, {payload: sessionId}: PayloadAction<number>) {
       if (sessionId === state.sessionId) {
         state.isAuthenticated = true;
       }
     },
-    enterBackground(state, {payload: now}: PayloadAction<ClockReading>) {
+    backgroundEntered(state, {payload: now}: PayloadAction<ClockReading>) {
       state.backgroundedAt ??= now;
     },
-    enterForeground(state, {payload: now}: PayloadAction<ClockReading>) {
+    foregroundEntered(state, {payload: now}: PayloadAction<ClockReading>) {
       if (state.backgroundedAt !== null && isRelockRequired(state.backgroundedAt, now)) {
         state.sessionId += 1;
         state.isAuthenticated = false;
@@ -34,4 +34,4 @@ export const lockSlice = createSlice({
   },
 });
 
-export const {authenticateSession, enterBackground, enterForeground} = lockSlice.actions;
+export const {sessionAuthenticated, backgroundEntered, foregroundEntered} = lockSlice.actions;

@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import type {ErrorPayload} from '@domain/AppError';
-import type {SyncProgress} from '@domain/sync/syncStatus';
+import type {SyncProgress} from '@domain/sync/syncState';
 
 interface SyncActivity {
   isSyncing: boolean;

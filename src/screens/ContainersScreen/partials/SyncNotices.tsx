@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {Notice} from '@components/molecules/Notice';
-import type {DeletionNotice} from '@domain/sync/syncStatus';
+import type {DeletionNotice} from '@domain/sync/syncState';
 import {useErrorToast} from '@hooks/useErrorToast';
 import {useSyncStatus} from '@hooks/useSyncStatus';
 import {useFormatter} from '@i18n/FormatterContext';

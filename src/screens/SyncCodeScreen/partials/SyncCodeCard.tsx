@@ -5,7 +5,7 @@ import {AppText} from '@components/atoms/AppText';
 import {Button} from '@components/atoms/Button';
 import {HeroCard} from '@components/molecules/HeroCard';
 import {formatSyncCode} from '@domain/sync/syncCode';
-import type {SyncConnection} from '@domain/sync/syncStatus';
+import type {SyncConnection} from '@domain/sync/syncState';
 import {useErrorToast} from '@hooks/useErrorToast';
 import {usePlatform} from '@platform/PlatformContext';
 

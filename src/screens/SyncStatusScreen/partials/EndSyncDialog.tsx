@@ -6,7 +6,7 @@ import {TypedConfirmDialog} from '@components/organisms/TypedConfirmDialog';
 import {showSuccessToast} from '@components/toast';
 import {type ErrorPayload, toErrorPayload} from '@domain/AppError';
 import {useAppDispatch} from '@store/hooks';
-import {deleteSyncAccount, disconnectDevice} from '@store/syncThunks';
+import {deleteSyncAccount, disconnectDevice} from '@store/thunks/syncThunks';
 
 export type EndSyncAction = 'disconnect' | 'deleteAccount';
 

@@ -12,7 +12,7 @@ import {useSyncStatus} from '@hooks/useSyncStatus';
 import {useSyncToggle} from '@hooks/useSyncToggle';
 import {translateError} from '@i18n/translateError';
 import {useAppDispatch} from '@store/hooks';
-import {requestSync} from '@store/syncThunks';
+import {requestSync} from '@store/thunks/syncThunks';
 import {SPACING, useIsLargeText} from '@theme';
 
 function SyncButton() {

@@ -1,6 +1,6 @@
 import {selectAllContainers, upsertContainers} from '@db/queries/containerQueries';
+import {insertDeletionNotices} from '@db/queries/deletionNoticeQueries';
 import {deleteHoldings} from '@db/queries/holdingQueries';
-import {insertDeletionNotices} from '@db/queries/syncStateQueries';
 import {deleteOrphanedTransactions} from '@db/queries/transactionQueries';
 import {type Container, listCurrencyTotals} from '@domain/ledger/container';
 import {mergeContainer} from '@domain/sync/merge';

@@ -43,8 +43,8 @@ async function mergeTransactions(
 }
 
 /**
- * A transaction stays staged until its containers and denominations exist. One whose containers are
- * all deleted is dropped.
+ * Skips a transaction whose references have not arrived, which leaves it staged. Drops one whose
+ * containers are all deleted.
  */
 export async function mergeStagedTransactions(
   executor: SqlExecutor,

@@ -11,10 +11,10 @@ import {readContainerSummaries} from '../ledger/containerSummaries';
 import {createCsvRowMapper, type ExportedTransaction} from './createCsvRowMapper';
 import {formatCsvRows} from './spreadsheetFormat';
 
-// Other database operations and the progress bar get a turn between batches.
+// Other database operations and the progress bar run between batches.
 const BATCH_SIZE = 500;
 
-export class ExportService {
+export class CsvExportService {
   constructor(
     private readonly database: Database,
     private readonly platform: Pick<PlatformServices, 'clock' | 'cryptography' | 'fileAccess'>,

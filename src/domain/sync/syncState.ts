@@ -29,6 +29,13 @@ export interface DeletionNotice {
   totals: CurrencyTotal[];
 }
 
+/** What a device needs to reach an account. `syncCode` is in its canonical form. */
+export interface SyncAccountInput {
+  serverUrl: string;
+  syncCode: string;
+  syncKey: string;
+}
+
 export interface SyncConnection extends Pick<
   SyncState,
   'isEnabled' | 'isCodeSaved' | 'lastSyncAt'

@@ -27,8 +27,8 @@ function buildExportRequest(overrides = {}) {
   };
 }
 
-async function exportText({exportService, platform}, overrides = {}) {
-  await exportService.exportHistory(buildExportRequest(overrides));
+async function exportText({csvExportService, platform}, overrides = {}) {
+  await csvExportService.exportHistory(buildExportRequest(overrides));
   return Buffer.from(platform.fileAccess.sharedFiles[0].bytes).toString('utf8');
 }
 
@@ -147,10 +147,10 @@ describe('a long history', () => {
   });
 
   it('shares nothing after a cancellation', async () => {
-    const {exportService, platform} = await createLongHistoryFixture(1100);
+    const {csvExportService, platform} = await createLongHistoryFixture(1100);
     const controller = new AbortController();
 
-    await exportService.exportHistory(
+    await csvExportService.exportHistory(
       buildExportRequest({signal: controller.signal, onProgress: () => controller.abort()}),
     );
 

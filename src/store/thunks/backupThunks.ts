@@ -7,7 +7,7 @@ import type {
 import type {ProgressListener} from '@domain/backup/progress';
 import type {FileDestination} from '@domain/fileDestination';
 
-import type {AppThunk} from './createStore';
+import type {AppThunk} from '../createStore';
 import {resetAppState} from './resetAppState';
 
 // Plain thunks instead of endpoints, so that no action or state holds a passphrase or a payload.
@@ -46,13 +46,10 @@ export function prepareImport(
 
 export function importBackup(
   contents: BackupContents,
-  {shouldDisconnect, onProgress}: {shouldDisconnect: boolean; onProgress: ProgressListener},
+  options: {shouldDisconnect: boolean; onProgress: ProgressListener},
 ): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {backupImportService, syncService}) => {
-    if (shouldDisconnect) {
-      await syncService.disconnect();
-    }
-    await backupImportService.importBackup(contents, onProgress);
+  return async (dispatch, _getState, {backupImportService}) => {
+    await backupImportService.importBackup(contents, options);
     dispatch(resetAppState());
   };
 }

@@ -1,13 +1,12 @@
 import type {UnknownAction} from '@reduxjs/toolkit';
 
 import type {JoinPreview, JoinStrategy} from '@domain/sync/joinPreview';
-import type {SyncAccountInput} from '@domain/sync/syncCode';
-import type {SyncEvent} from '@domain/sync/syncStatus';
+import type {SyncAccountInput, SyncEvent} from '@domain/sync/syncState';
 import type {Unsubscribe} from '@platform/PlatformServices';
 
-import {baseApi, LEDGER_TAGS} from './baseApi';
-import type {AppThunk} from './createStore';
-import {syncProgressed, syncStarted, syncStopped} from './slices/syncSlice';
+import {baseApi, LEDGER_TAGS} from '../baseApi';
+import type {AppThunk} from '../createStore';
+import {syncProgressed, syncStarted, syncStopped} from '../slices/syncSlice';
 
 // These are plain thunks because an endpoint would delay every invalidation while it waits for the
 // network, and would keep its argument, the sync key, in the store.

@@ -1,7 +1,7 @@
 import {InMemorySyncServer} from '@test/sync/InMemorySyncServer';
 import {createDevice, SERVER_URL, SYNC_KEY} from '@test/sync/syncFixture';
 
-import {createStore} from './createStore';
+import {createStore} from '../createStore';
 import {startAutoSync, startSync} from './syncThunks';
 
 it('never puts the sync key in the store', async () => {

@@ -1,5 +1,5 @@
-import {baseApi} from './baseApi';
-import type {AppThunk} from './createStore';
+import {baseApi} from '../baseApi';
+import type {AppThunk} from '../createStore';
 
 /**
  * Discards every cached query and slice after an import or erasure has replaced the records. The

@@ -4,5 +4,5 @@ import type {AppThunk} from '../createStore';
 
 /** Not an endpoint, which would hold back invalidation for as long as the share sheet is open. */
 export function exportHistory(request: CsvExportRequest): AppThunk<Promise<boolean>> {
-  return (_dispatch, _getState, {exportService}) => exportService.exportHistory(request);
+  return (_dispatch, _getState, {csvExportService}) => csvExportService.exportHistory(request);
 }
