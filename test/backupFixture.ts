@@ -1,31 +1,21 @@
-import crypto from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 
-import {selectAllContainers} from '@db/queries/containerQueries';
-import {selectAllDenominations} from '@db/queries/denominationQueries';
-import {selectAllTransactionIds, selectTransactionsWithLines} from '@db/queries/transactionQueries';
 import {sortById} from '@domain/backup/IdRemapper';
 import {isContainerLive} from '@domain/ledger/container';
-import {QuickCryptography} from '@platform/native/QuickCryptography';
 import {BackupCodec} from '@services/backup/BackupCodec';
 
 import {createTestPlatform} from './createTestPlatform';
 import {createServicesFixture} from './ledgerFixture';
+import {LowCostCryptography} from './platform/LowCostCryptography';
+import {readLedger} from './readLedger';
 
 export const PASSPHRASE = 'sample passphrase';
 
-/** Derives keys with one hash, because scrypt is slow by design. */
-class FastKeyCryptography extends QuickCryptography {
-  async deriveScryptKey({password, salt}) {
-    return crypto.createHash('sha256').update(salt).update(password).digest();
-  }
-}
-
-const codec = new BackupCodec(new FastKeyCryptography());
+const codec = new BackupCodec(new LowCostCryptography());
 
 export function createFastKeyPlatform(overrides = {}) {
-  return createTestPlatform({cryptography: new FastKeyCryptography(), ...overrides});
+  return createTestPlatform({cryptography: new LowCostCryptography(), ...overrides});
 }
 
 export function readFixtureFile(fileName) {
@@ -72,14 +62,7 @@ export async function getTotalsByName({containerService}) {
 
 /** Every record and derived view, with each id replaced by its index in id order. */
 export async function describeLedger({containerService, database}) {
-  const {containers, denominations, transactions} = await database.read(async executor => ({
-    containers: await selectAllContainers(executor),
-    denominations: await selectAllDenominations(executor),
-    transactions: await selectTransactionsWithLines(
-      executor,
-      await selectAllTransactionIds(executor),
-    ),
-  }));
+  const {containers, denominations, transactions} = await readLedger({database});
   const liveContainers = containers.filter(isContainerLive);
   const details = await Promise.all(
     liveContainers.map(({id}) => containerService.getContainer(id)),

@@ -12,9 +12,14 @@ export const USD_50_BILL = buildDenomination('USD', 'bill', 5000);
 export const USD_20_BILL = buildDenomination('USD', 'bill', 2000);
 export const USD_10_BILL = buildDenomination('USD', 'bill', 1000);
 export const USD_5_BILL = buildDenomination('USD', 'bill', 500);
+export const USD_2_BILL = buildDenomination('USD', 'bill', 200);
 export const USD_1_BILL = buildDenomination('USD', 'bill', 100);
+/** Not in the catalog, so tests add it as a custom value. */
+export const USD_5_COIN = buildDenomination('USD', 'coin', 500);
 export const USD_25_CENT_COIN = buildDenomination('USD', 'coin', 25);
 export const EUR_50_BILL = buildDenomination('EUR', 'bill', 5000);
+
+export const ONE_20_BILL = {[USD_20_BILL.id]: 1};
 
 /** 3 × $20 and 4 × 25¢. */
 export const COUNTS_OF_61_USD = {[USD_20_BILL.id]: 3, [USD_25_CENT_COIN.id]: 4};

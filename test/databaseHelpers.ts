@@ -10,6 +10,10 @@ export function failStatements(platform, pattern: RegExp, message = 'disk I/O er
   };
 }
 
+export function simulateFullDisk(platform, pattern = /COMMIT/) {
+  return failStatements(platform, pattern, 'database or disk is full');
+}
+
 /** Leaves every statement that matches `pattern` pending, so that a screen stays loading. */
 export function suspendStatements(platform, pattern: RegExp) {
   platform.databaseDriver.onStatement = sql =>

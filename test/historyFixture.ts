@@ -4,24 +4,11 @@ import {createTransaction} from '@domain/ledger/createTransaction';
 import {toTimestamp} from '@domain/timestamps';
 import {ensureCatalogDenominations} from '@services/ledger/catalogDenominations';
 
-import {buildAddition, buildTransfer, COUNTS_OF_61_USD, USD_1_BILL, USD_20_BILL} from './builders';
+import {buildAddition, USD_1_BILL} from './builders';
 import {createLedgerFixture} from './ledgerFixture';
-
-export const ONE_20_USD_BILL = {[USD_20_BILL.id]: 1};
 
 export function buildHistoryFilter(overrides = {}) {
   return {containerId: null, type: null, timeRange: null, search: null, ...overrides};
-}
-
-/** "Safe" was counted at $61.00, then $20.00 moved to "Envelope" with the note "rent". */
-export async function createHistoryFixture(platform = undefined) {
-  const fixture = await createLedgerFixture({platform, counts: COUNTS_OF_61_USD});
-  const safe = fixture.container;
-  const envelope = await fixture.createContainer({name: 'Envelope'});
-  const transfer = await fixture.ledgerService.saveTransaction(
-    buildTransfer(safe, envelope, ONE_20_USD_BILL, {note: 'rent'}),
-  );
-  return {...fixture, safe, envelope, transfer};
 }
 
 /** "Safe" with additions of $1, noted "Sale 1" onwards. Every three share one `occurredAt`. */

@@ -2,7 +2,13 @@ import {Database} from '@db/Database';
 import {getHeldQuantities} from '@domain/ledger/holding';
 import {createServices} from '@services/createServices';
 
-import {buildAddition, buildContainerInput} from './builders';
+import {
+  buildAddition,
+  buildContainerInput,
+  buildTransfer,
+  COUNTS_OF_61_USD,
+  ONE_20_BILL,
+} from './builders';
 import {createTestPlatform} from './createTestPlatform';
 
 /** The real services on the open, encrypted database of `platform`. */
@@ -36,4 +42,15 @@ export async function createServicesFixture(platform = createTestPlatform()) {
 export async function createLedgerFixture({platform = undefined, ...containerInput} = {}) {
   const fixture = await createServicesFixture(platform);
   return {...fixture, container: await fixture.createContainer(containerInput)};
+}
+
+/** "Safe" was counted at $61.00, then $20.00 moved to "Envelope" with the note "rent". */
+export async function createTransferFixture(platform = undefined) {
+  const fixture = await createLedgerFixture({platform, counts: COUNTS_OF_61_USD});
+  const safe = fixture.container;
+  const envelope = await fixture.createContainer({name: 'Envelope'});
+  const transfer = await fixture.ledgerService.saveTransaction(
+    buildTransfer(safe, envelope, ONE_20_BILL, {note: 'rent'}),
+  );
+  return {...fixture, safe, envelope, transfer};
 }

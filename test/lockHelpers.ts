@@ -1,8 +1,9 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
 import {COUNTS_OF_61_USD} from './builders';
 import {createLedgerFixture} from './ledgerFixture';
 import {flushUpdates, pressButton, renderApp} from './renderApp';
+import {emitLifecycleState} from './screenHelpers';
 
 export const PIN = '2468';
 export const WRONG_PIN = '1357';
@@ -45,11 +46,6 @@ export async function submitWrongPins(attemptCount) {
   for (let attempt = 0; attempt < attemptCount; attempt += 1) {
     await submitPin(WRONG_PIN);
   }
-}
-
-export async function emitLifecycleState(platform, state) {
-  act(() => platform.appLifecycle.emitEvent(state));
-  await flushUpdates();
 }
 
 export async function sendToBackground(platform, durationSeconds) {

@@ -1,4 +1,4 @@
-import {failStatements} from '@test/databaseHelpers';
+import {simulateFullDisk} from '@test/databaseHelpers';
 import {createServicesFixture} from '@test/ledgerFixture';
 
 import {StorageFullError} from './errors';
@@ -42,7 +42,7 @@ it('rolls back a failed write without losing a concurrent one', async () => {
 
 it('reports a full disk as StorageFullError', async () => {
   const {database, platform} = await createServicesFixture();
-  failStatements(platform, /COMMIT/, 'database or disk is full');
+  simulateFullDisk(platform);
 
   await expect(database.write(storeSpanishLanguage)).rejects.toThrow(StorageFullError);
 });

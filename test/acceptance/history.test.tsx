@@ -1,11 +1,11 @@
 import {screen} from '@testing-library/react-native';
 
-import {createHistoryFixture} from '../historyFixture';
 import {confirmUndo, getUndoLabels, renderHistory} from '../historyScreenHelpers';
+import {createTransferFixture} from '../ledgerFixture';
 import {pressButton, pressControl} from '../renderApp';
 
 it('acceptance 7: undoing a transfer restores the totals, strikes it through and moves Undo', async () => {
-  const {platform} = await createHistoryFixture();
+  const {platform} = await createTransferFixture();
   await renderHistory(platform);
 
   await pressButton('Undo: rent');

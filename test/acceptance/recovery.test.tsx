@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {PASSPHRASE, readFixtureFile} from '../backupFixture';
+import {readFixtureFile} from '../backupFixture';
+import {chooseFile, submitPassphrase} from '../backupScreenHelpers';
 import {COUNTS_OF_61_USD} from '../builders';
 import {createLockFixture, PIN} from '../lockHelpers';
 import {fillField, pressButton, renderApp} from '../renderApp';
@@ -23,15 +24,10 @@ describe('after the database key is lost', () => {
 
   it('restores the records from a backup', async () => {
     const platform = await renderRecoveryScreen();
-    platform.fileAccess.fileToPick = {
-      name: 'sample-backup.json',
-      bytes: readFixtureFile('sample-backup.json'),
-    };
 
     await pressButton('Import backup');
-    await pressButton('Choose file');
-    await fillField('Passphrase', PASSPHRASE);
-    await pressButton('Open backup');
+    await chooseFile(platform, readFixtureFile('sample-backup.json'));
+    await submitPassphrase();
     await pressButton('Replace my records');
 
     expect(await screen.findByRole('button', {name: /^Safe, \$246\.00/})).toBeOnTheScreen();

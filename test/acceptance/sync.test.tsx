@@ -3,8 +3,8 @@ import {act, screen} from '@testing-library/react-native';
 import {COUNTS_OF_61_USD} from '../builders';
 import {fillQuantity, renderCount} from '../countHelpers';
 import {pressButton, pressControl} from '../renderApp';
+import {emitLifecycleState} from '../screenHelpers';
 import {createSyncedDevice} from '../sync/syncFixture';
-import {bringToForeground} from '../sync/syncScreenHelpers';
 
 it('acceptance 12: a save in airplane mode syncs after reconnecting', async () => {
   const {device} = await createSyncedDevice({counts: COUNTS_OF_61_USD});
@@ -21,7 +21,7 @@ it('acceptance 12: a save in airplane mode syncs after reconnecting', async () =
 
   clock.setWallTime('2027-01-08T09:50:00.000Z');
   await act(async () => connectivity.setConnected(true));
-  await bringToForeground(device);
+  await emitLifecycleState(device.platform, 'active');
   await pressControl('tab', 'Settings');
 
   expect(await screen.findByText('Up to date · today, 9:50 AM')).toBeOnTheScreen();

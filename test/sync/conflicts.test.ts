@@ -1,3 +1,5 @@
+import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
+
 import {
   buildAddition,
   buildContainerInput,
@@ -7,21 +9,19 @@ import {
   buildTransfer,
   COUNTS_OF_61_USD,
   EUR_50_BILL,
+  ONE_20_BILL,
+  USD_5_COIN,
   USD_20_BILL,
 } from '../builders';
-import {readLedger} from './readLedger';
+import {readLedger} from '../readLedger';
 import {createSyncedPair, syncDevices} from './syncFixture';
-
-const ONE_20_BILL = {[USD_20_BILL.id]: 1};
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** A pair in which everything that `deviceB` does happens a minute after what `deviceA` does. */
 async function createPair(containerInput = {}) {
   const pair = await createSyncedPair(containerInput);
   const {deviceA, deviceB, container} = pair;
-  deviceA.platform.clock.advanceTime(MINUTE_MS);
-  deviceB.platform.clock.advanceTime(2 * MINUTE_MS);
+  deviceA.platform.clock.advanceTime(millisecondsInMinute);
+  deviceB.platform.clock.advanceTime(2 * millisecondsInMinute);
 
   /** Syncs, checks that both devices read the same value, and returns it. */
   async function syncAndRead(readValue) {
@@ -161,17 +161,16 @@ describe('a container that one device deletes while the other uses it', () => {
 
 it('keeps a custom value hidden when one device removes it and the other uses it', async () => {
   const {deviceA, deviceB, container, syncAndRead} = await createPair();
-  const customCoin = buildDenomination('USD', 'coin', 500);
-  await deviceA.denominationService.addDenomination(customCoin);
+  await deviceA.denominationService.addDenomination(USD_5_COIN);
   await syncDevices(deviceA, deviceB);
-  await deviceA.denominationService.removeDenomination(customCoin);
-  await deviceB.ledgerService.saveTransaction(buildAddition(container, {[customCoin.id]: 1}));
+  await deviceA.denominationService.removeDenomination(USD_5_COIN);
+  await deviceB.ledgerService.saveTransaction(buildAddition(container, {[USD_5_COIN.id]: 1}));
 
   const denominations = await syncAndRead(device =>
     device.denominationService.listDenominations('USD'),
   );
 
-  expect(denominations).toContainEqual(expect.objectContaining({id: customCoin.id, hidden: true}));
+  expect(denominations).toContainEqual(expect.objectContaining({id: USD_5_COIN.id, hidden: true}));
 });
 
 it('shows the currency of the earliest transaction and totals the other one apart', async () => {
@@ -205,7 +204,7 @@ it('keeps an undo together with a later note edit', async () => {
 
 it('accepts a rename that follows one from a device whose clock is a day fast', async () => {
   const {deviceA, deviceB, container, syncAndReadContainer} = await createPair();
-  deviceA.platform.clock.advanceTime(DAY_MS);
+  deviceA.platform.clock.advanceTime(millisecondsInDay);
   await deviceA.containerService.updateContainer(
     container.id,
     buildContainerInput({name: 'Vault'}),

@@ -1,3 +1,4 @@
+import {millisecondsInDay} from 'date-fns/constants';
 import fc from 'fast-check';
 
 import {rebuildAllHoldings} from '@db/queries/holdingQueries';
@@ -10,12 +11,11 @@ import {USD_10_BILL, USD_20_BILL, USD_25_CENT_COIN} from '../builders';
 import {disposeTestPlatforms} from '../createTestPlatform';
 import {createServicesFixture} from '../ledgerFixture';
 import {applyOperation, operationArbitrary} from '../randomOperations';
-import {readLedger} from './readLedger';
+import {readLedger} from '../readLedger';
 import {createDevice, createSyncedPair, joinSync, syncDevices} from './syncFixture';
 
 const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 12);
 const RUN_TIMEOUT_MS = 10_000;
-const DAY_MS = 86_400_000;
 // Enough for most removals to be accepted, and little enough for shortfalls to occur.
 const OPENING_COUNTS = {[USD_20_BILL.id]: 6, [USD_10_BILL.id]: 6, [USD_25_CENT_COIN.id]: 6};
 
@@ -34,7 +34,9 @@ const stepsArbitrary = fc.array(
     createStepArbitrary(4, 'syncDevice'),
     createStepArbitrary(2, 'loseResponse', {requestIndex: fc.nat(3)}),
     createStepArbitrary(1, 'crashAndRestart', {statementIndex: fc.nat(60)}),
-    createStepArbitrary(2, 'shiftClock', {offsetMs: fc.constantFrom(1, 1000, DAY_MS, -DAY_MS)}),
+    createStepArbitrary(2, 'shiftClock', {
+      offsetMs: fc.constantFrom(1, 1000, millisecondsInDay, -millisecondsInDay),
+    }),
   ),
   {minLength: 40, maxLength: 120, size: 'max'},
 );

@@ -1,18 +1,10 @@
-import {QuickCryptography} from '@platform/native/QuickCryptography';
-
 import {createTestPlatform} from '../createTestPlatform';
 import {createServicesFixture} from '../ledgerFixture';
+import {LowCostCryptography} from '../platform/LowCostCryptography';
 import {InMemorySyncServer} from './InMemorySyncServer';
 
 export const SERVER_URL = 'http://127.0.0.1:3000';
 export const SYNC_KEY = 'correct horse battery';
-
-/** The real cost takes about 300 ms per device. The known-answer test covers it. */
-class LowCostCryptography extends QuickCryptography {
-  deriveScryptKey(parameters) {
-    return super.deriveScryptKey({...parameters, cost: 16});
-  }
-}
 
 /** A fresh install that can reach `server`, with sync not set up. */
 export function createDevice(server) {

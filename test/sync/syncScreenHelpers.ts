@@ -1,11 +1,5 @@
-import {act} from '@testing-library/react-native';
-
-import {flushUpdates, pressButton, pressControl, renderApp} from '../renderApp';
-
-export async function renderSettings({platform}) {
-  await renderApp(platform);
-  await pressControl('tab', 'Settings');
-}
+import {pressButton, pressControl} from '../renderApp';
+import {renderSettings} from '../screenHelpers';
 
 export function pressSyncToggle() {
   return pressControl('switch', 'Sync my devices');
@@ -13,12 +7,7 @@ export function pressSyncToggle() {
 
 /** `optionTitle` is "Start syncing" or "I have a sync code". */
 export async function renderSetupForm(device, optionTitle) {
-  await renderSettings(device);
+  await renderSettings(device.platform);
   await pressSyncToggle();
   await pressButton(new RegExp(`^${optionTitle},`));
-}
-
-export async function bringToForeground({platform}) {
-  await act(async () => platform.appLifecycle.emitEvent('active'));
-  await flushUpdates();
 }

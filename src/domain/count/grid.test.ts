@@ -1,15 +1,7 @@
-import {
-  buildDenomination,
-  COUNTS_OF_61_USD,
-  USD_5_BILL,
-  USD_10_BILL,
-  USD_20_BILL,
-} from '@test/builders';
+import {COUNTS_OF_61_USD, USD_2_BILL, USD_5_BILL, USD_10_BILL, USD_20_BILL} from '@test/builders';
 import {buildDraft, buildRecords, listCatalogDenominations} from '@test/draftBuilders';
 
 import {getCellState, listGridDenominations, splitIntoColumns} from './grid';
-
-const USD_2_BILL = buildDenomination('USD', 'bill', 200);
 
 function listValues(draft, records, side = 'quantities') {
   return listGridDenominations(draft, {side, includesHidden: false}, records).map(

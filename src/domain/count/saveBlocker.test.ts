@@ -1,9 +1,8 @@
-import {USD_5_BILL, USD_10_BILL, USD_20_BILL} from '@test/builders';
+import {ONE_20_BILL, USD_5_BILL, USD_10_BILL, USD_20_BILL} from '@test/builders';
 import {buildContainerDetail, buildDraft, buildRecords} from '@test/draftBuilders';
 
 import {findSaveBlocker} from './saveBlocker';
 
-const ONE_20_BILL = {[USD_20_BILL.id]: 1};
 const records = buildRecords({[USD_20_BILL.id]: 3, [USD_5_BILL.id]: 1});
 
 function buildPayment(type, overrides = {}) {

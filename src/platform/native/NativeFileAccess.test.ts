@@ -18,7 +18,6 @@ jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
   saveDocuments: jest.fn(),
 }));
-jest.mock('react-native-quick-crypto', () => require('@test/platform/nodeQuickCrypto'));
 jest.mock('react-native-share', () => ({open: jest.fn()}));
 
 const LARGE_CONTENT = randomBytes(8 * 1024 * 1024);

@@ -1,7 +1,5 @@
 import {QuickCryptography} from './QuickCryptography';
 
-jest.mock('react-native-quick-crypto', () => require('@test/platform/nodeQuickCrypto'));
-
 const cryptography = new QuickCryptography();
 const decodeHex = text => cryptography.convertTextToBytes(text, 'hex');
 const encodeHex = bytes => cryptography.convertBytesToText(bytes, 'hex');

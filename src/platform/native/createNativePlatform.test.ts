@@ -13,7 +13,6 @@ jest.mock('@sayem314/react-native-keep-awake', () => ({
 }));
 jest.mock('react-native-keychain', () => require('@test/platform/mockKeychain'));
 jest.mock('react-native-localize', () => ({}));
-jest.mock('react-native-quick-crypto', () => require('@test/platform/nodeQuickCrypto'));
 jest.mock('react-native-share', () => ({}));
 
 const LAUNCH_PROPERTIES = {syncServerUrl: 'https://sync.test'};

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
-import {failStatements} from '@test/databaseHelpers';
+import {simulateFullDisk} from '@test/databaseHelpers';
 import {
   PIN,
   renderUnlockedApp,
@@ -13,7 +13,7 @@ import {pressButton, pressControl} from '@test/renderApp';
 
 const NEW_PIN = '00112233';
 
-async function renderSettings(lockMode) {
+async function renderUnlockedSettings(lockMode) {
   const fixture = await renderUnlockedApp(lockMode);
   await pressControl('tab', 'Settings');
   return fixture;
@@ -26,7 +26,7 @@ async function selectLockMode(name) {
 
 describe('without a lock', () => {
   it('sets a PIN that is entered twice, and stays unlocked', async () => {
-    await renderSettings('none');
+    await renderUnlockedSettings('none');
 
     await pressButton('Set PIN');
     await submitPin(PIN);
@@ -36,7 +36,7 @@ describe('without a lock', () => {
   });
 
   it('starts again when the two PINs differ', async () => {
-    await renderSettings('none');
+    await renderUnlockedSettings('none');
 
     await pressButton('Set PIN');
     await submitPin(PIN);
@@ -47,8 +47,8 @@ describe('without a lock', () => {
   });
 
   it('shows why the PIN was not saved', async () => {
-    const {platform} = await renderSettings('none');
-    failStatements(platform, /COMMIT/, 'database or disk is full');
+    const {platform} = await renderUnlockedSettings('none');
+    simulateFullDisk(platform);
 
     await pressButton('Set PIN');
     await submitPin(PIN);
@@ -62,7 +62,7 @@ describe('without a lock', () => {
     ['failed', 'none'],
     ['passcodeNotSet', 'none'],
   ])('after choosing Biometrics with result %s, has lockMode %s', async (result, lockMode) => {
-    const {platform, settingsService} = await renderSettings('none');
+    const {platform, settingsService} = await renderUnlockedSettings('none');
     platform.deviceAuthenticator.biometricResult = result;
 
     await selectLockMode('Biometrics');
@@ -73,7 +73,7 @@ describe('without a lock', () => {
 
 describe('with a PIN', () => {
   it('unlocks with the new PIN after a change', async () => {
-    const {platform} = await renderSettings('pin');
+    const {platform} = await renderUnlockedSettings('pin');
 
     await pressButton('Change PIN');
     await submitPin(PIN);
@@ -86,7 +86,7 @@ describe('with a PIN', () => {
   });
 
   it('shares its failed attempts with the lock screen', async () => {
-    const {platform} = await renderSettings('pin');
+    const {platform} = await renderUnlockedSettings('pin');
     await pressButton('Change PIN');
 
     await submitWrongPins(3);
@@ -100,7 +100,7 @@ describe('with a PIN', () => {
     ['None', 'none'],
     ['Biometrics', 'biometric'],
   ])('switches to %s after the current PIN', async (name, lockMode) => {
-    const {settingsService} = await renderSettings('pin');
+    const {settingsService} = await renderUnlockedSettings('pin');
 
     await selectLockMode(name);
     await submitPin(PIN);
@@ -109,7 +109,7 @@ describe('with a PIN', () => {
   });
 
   it('keeps the lock after a wrong PIN', async () => {
-    const {settingsService} = await renderSettings('pin');
+    const {settingsService} = await renderUnlockedSettings('pin');
 
     await selectLockMode('None');
     await submitPin(WRONG_PIN);
@@ -123,7 +123,7 @@ describe('with biometrics', () => {
     ['success', 'none'],
     ['cancelled', 'biometric'],
   ])('after choosing None with result %s, has lockMode %s', async (result, lockMode) => {
-    const {platform, settingsService} = await renderSettings('biometric');
+    const {platform, settingsService} = await renderUnlockedSettings('biometric');
     platform.deviceAuthenticator.biometricResult = result;
 
     await selectLockMode('None');

@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {COUNTS_OF_61_USD, EUR_50_BILL} from '@test/builders';
 import {createTestPlatform} from '@test/createTestPlatform';
-import {failStatements} from '@test/databaseHelpers';
+import {simulateFullDisk} from '@test/databaseHelpers';
 import {createLedgerFixture} from '@test/ledgerFixture';
 import {createDeviceLocale} from '@test/platform/createNodePlatform';
 import {fillField, openContainer, pressButton, pressControl, renderApp} from '@test/renderApp';
@@ -110,7 +110,7 @@ describe('New container', () => {
   it('shows why saving failed', async () => {
     const {platform} = await openNewForm();
     await fillField('Name', 'Envelope');
-    failStatements(platform, /COMMIT/, 'database or disk is full');
+    simulateFullDisk(platform);
 
     await pressButton('Create');
 

@@ -2,8 +2,8 @@ import {act, screen} from '@testing-library/react-native';
 
 import {buildAddition, COUNTS_OF_61_USD} from '@test/builders';
 import {pressButton, renderApp} from '@test/renderApp';
+import {emitLifecycleState} from '@test/screenHelpers';
 import {createSyncedDevice, createSyncedPair} from '@test/sync/syncFixture';
-import {bringToForeground} from '@test/sync/syncScreenHelpers';
 
 it('shows an entry of another device after returning to the foreground', async () => {
   const {deviceA, deviceB, container} = await createSyncedPair();
@@ -11,7 +11,7 @@ it('shows an entry of another device after returning to the foreground', async (
   await deviceA.ledgerService.saveTransaction(buildAddition(container, COUNTS_OF_61_USD));
   await deviceA.syncService.syncNow();
 
-  await bringToForeground(deviceB);
+  await emitLifecycleState(deviceB.platform, 'active');
 
   expect(await screen.findByRole('button', {name: 'Safe, $61.00'})).toBeOnTheScreen();
 });

@@ -6,10 +6,7 @@ import {failStatements, suspendStatements} from '@test/databaseHelpers';
 import {createLedgerFixture} from '@test/ledgerFixture';
 import {createDeviceLocale} from '@test/platform/createNodePlatform';
 import {flushUpdates, pressButton, renderApp} from '@test/renderApp';
-
-function getRowLabels() {
-  return screen.getAllByRole('button', {name: /, \$/}).map(row => row.props.accessibilityLabel);
-}
+import {getContainerLabels} from '@test/screenHelpers';
 
 it('lists each container with its total', async () => {
   const {platform, createContainer} = await createLedgerFixture({counts: COUNTS_OF_61_USD});
@@ -18,7 +15,7 @@ it('lists each container with its total', async () => {
   await renderApp(platform);
 
   await screen.findByText('Safe');
-  expect(getRowLabels()).toEqual(['Safe, $61.00', 'Envelope, $0.00']);
+  expect(getContainerLabels()).toEqual(['Safe, $61.00', 'Envelope, $0.00']);
 });
 
 it('sums the containers of one currency', async () => {
@@ -52,7 +49,7 @@ it('reorders through the screen reader action', async () => {
   });
   await flushUpdates();
 
-  expect(getRowLabels()).toEqual(['Envelope, $0.00', 'Safe, $0.00']);
+  expect(getContainerLabels()).toEqual(['Envelope, $0.00', 'Safe, $0.00']);
 });
 
 it('shows a spinner while loading', async () => {

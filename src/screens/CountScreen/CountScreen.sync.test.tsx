@@ -3,8 +3,8 @@ import {screen} from '@testing-library/react-native';
 import {buildAddition, USD_20_BILL} from '@test/builders';
 import {fillQuantity, getFooterText, getSaveButton, renderCount} from '@test/countHelpers';
 import {flushUpdates, pressButton, pressControl} from '@test/renderApp';
+import {emitLifecycleState} from '@test/screenHelpers';
 import {createSyncedPair, syncDevices} from '@test/sync/syncFixture';
-import {bringToForeground} from '@test/sync/syncScreenHelpers';
 
 /** Device B runs the app. "Safe" holds $60, and "Envelope" and "Wallet" are empty. */
 async function createFixture() {
@@ -17,7 +17,7 @@ async function createFixture() {
   async function deleteOnOtherDevice({id}) {
     await deviceA.containerService.deleteContainer(id);
     await deviceA.syncService.syncNow();
-    await bringToForeground(deviceB);
+    await emitLifecycleState(deviceB.platform, 'active');
   }
 
   return {...fixture, envelope, deleteOnOtherDevice};

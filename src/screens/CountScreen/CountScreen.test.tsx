@@ -10,7 +10,12 @@ import {
   getSaveButton,
   renderCount,
 } from '@test/countHelpers';
-import {dumpTables, failStatements, suspendStatements} from '@test/databaseHelpers';
+import {
+  dumpTables,
+  failStatements,
+  simulateFullDisk,
+  suspendStatements,
+} from '@test/databaseHelpers';
 import {createLedgerFixture} from '@test/ledgerFixture';
 import {flushUpdates, openContainer, pressButton, pressControl, renderApp} from '@test/renderApp';
 
@@ -101,7 +106,7 @@ describe('Save', () => {
 
   it('explains a full disk and keeps the count', async () => {
     const {platform} = await renderAddition();
-    failStatements(platform, /INSERT/, 'database or disk is full');
+    simulateFullDisk(platform, /INSERT/);
 
     await pressButton('Save');
 

@@ -1,16 +1,16 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {buildRemoval} from '@test/builders';
+import {buildRemoval, ONE_20_BILL} from '@test/builders';
 import {failStatements, suspendStatements} from '@test/databaseHelpers';
-import {createHistoryFixture, ONE_20_USD_BILL} from '@test/historyFixture';
 import {getEntryTitles, getFlowLabels, renderHistory} from '@test/historyScreenHelpers';
+import {createTransferFixture} from '@test/ledgerFixture';
 import {fillField, flushUpdates, pressButton, pressControl} from '@test/renderApp';
 
 /** Today's opening count and transfer, and a removal on 20 December. */
 async function renderThreeEntries() {
-  const fixture = await createHistoryFixture();
+  const fixture = await createTransferFixture();
   await fixture.ledgerService.saveTransaction(
-    buildRemoval(fixture.safe, ONE_20_USD_BILL, {
+    buildRemoval(fixture.safe, ONE_20_BILL, {
       note: 'Café',
       occurredAt: '2026-12-20T18:00:00.000Z',
     }),

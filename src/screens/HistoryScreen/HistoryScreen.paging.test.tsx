@@ -1,8 +1,9 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {MAX_HISTORY_PAGES} from '@store/endpoints/historyEndpoints';
+import {ONE_20_BILL} from '@test/builders';
 import {failStatements} from '@test/databaseHelpers';
-import {createLongHistoryFixture, ONE_20_USD_BILL} from '@test/historyFixture';
+import {createLongHistoryFixture} from '@test/historyFixture';
 import {getEntryTitles, renderHistory} from '@test/historyScreenHelpers';
 import {flushUpdates, pressButton} from '@test/renderApp';
 
@@ -15,7 +16,7 @@ async function reachListEnd() {
 it('restarts at the newest page when every loaded entry was deleted', async () => {
   const {platform, container, containerService, createContainer} =
     await createLongHistoryFixture(260);
-  await createContainer({name: 'Envelope', counts: ONE_20_USD_BILL});
+  await createContainer({name: 'Envelope', counts: ONE_20_BILL});
   await renderHistory(platform);
   for (let pageCount = 1; pageCount <= MAX_HISTORY_PAGES; pageCount += 1) {
     await reachListEnd();

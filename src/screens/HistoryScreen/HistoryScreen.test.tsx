@@ -5,11 +5,11 @@ import {
   buildExchange,
   buildRecount,
   buildRemoval,
+  ONE_20_BILL,
   USD_10_BILL,
   USD_20_BILL,
 } from '@test/builders';
-import {failStatements, suspendStatements} from '@test/databaseHelpers';
-import {createHistoryFixture, ONE_20_USD_BILL} from '@test/historyFixture';
+import {failStatements, simulateFullDisk, suspendStatements} from '@test/databaseHelpers';
 import {
   confirmUndo,
   getEntryLabels,
@@ -17,22 +17,14 @@ import {
   getUndoLabels,
   renderHistory,
 } from '@test/historyScreenHelpers';
-import {createLedgerFixture} from '@test/ledgerFixture';
-import {fillField, openContainer, pressButton, pressControl, renderApp} from '@test/renderApp';
+import {createLedgerFixture, createTransferFixture} from '@test/ledgerFixture';
+import {openContainer, pressButton, pressControl, renderApp} from '@test/renderApp';
+import {deleteContainer} from '@test/screenHelpers';
 
 const PAGE_STATEMENT = /ORDER BY occurred_at DESC, id DESC/;
 
-async function deleteEnvelope() {
-  await pressControl('tab', 'Containers');
-  await openContainer('Envelope');
-  await pressButton('Edit');
-  await pressButton('Delete container');
-  await fillField('Type “DELETE” to confirm', 'DELETE');
-  await pressButton('Delete');
-}
-
 it('shows a spinner while loading', async () => {
-  const {platform} = await createHistoryFixture();
+  const {platform} = await createTransferFixture();
   suspendStatements(platform, PAGE_STATEMENT);
 
   await renderHistory(platform);
@@ -49,7 +41,7 @@ it('explains an empty history', async () => {
 });
 
 it('loads the list on retry after a failed read', async () => {
-  const {platform} = await createHistoryFixture();
+  const {platform} = await createTransferFixture();
   const stopFailing = failStatements(platform, PAGE_STATEMENT);
   await renderHistory(platform);
 
@@ -60,11 +52,9 @@ it('loads the list on retry after a failed read', async () => {
 });
 
 it('lists every type of transaction with its signed amount', async () => {
-  const {platform, ledgerService, safe, envelope} = await createHistoryFixture();
-  await ledgerService.saveTransaction(buildRemoval(safe, ONE_20_USD_BILL, {note: 'Bakery\nRolls'}));
-  await ledgerService.saveTransaction(
-    buildExchange(envelope, ONE_20_USD_BILL, {[USD_10_BILL.id]: 2}),
-  );
+  const {platform, ledgerService, safe, envelope} = await createTransferFixture();
+  await ledgerService.saveTransaction(buildRemoval(safe, ONE_20_BILL, {note: 'Bakery\nRolls'}));
+  await ledgerService.saveTransaction(buildExchange(envelope, ONE_20_BILL, {[USD_10_BILL.id]: 2}));
   await ledgerService.saveTransaction(buildRecount(safe, {[USD_20_BILL.id]: 1}));
 
   await renderHistory(platform);
@@ -79,9 +69,9 @@ it('lists every type of transaction with its signed amount', async () => {
 });
 
 it('groups the entries under one heading per day', async () => {
-  const {platform, ledgerService, safe} = await createHistoryFixture();
+  const {platform, ledgerService, safe} = await createTransferFixture();
   for (const occurredAt of ['2027-01-07T23:59:59.999Z', '2026-12-31T00:00:00.000Z']) {
-    await ledgerService.saveTransaction(buildAddition(safe, ONE_20_USD_BILL, {occurredAt}));
+    await ledgerService.saveTransaction(buildAddition(safe, ONE_20_BILL, {occurredAt}));
   }
 
   await renderHistory(platform);
@@ -91,7 +81,7 @@ it('groups the entries under one heading per day', async () => {
 });
 
 it('relabels Today when the app returns on the next day', async () => {
-  const {platform} = await createHistoryFixture();
+  const {platform} = await createTransferFixture();
   await renderHistory(platform);
 
   platform.clock.setWallTime('2027-01-09T08:00:00.000Z');
@@ -104,7 +94,7 @@ it.each([
   ['Safe', 'rent, −$20.00, Transfer, To Envelope, Today, 9:41 AM'],
   ['Envelope', 'rent, +$20.00, Transfer, From Safe, Today, 9:41 AM'],
 ])('signs a transfer from the side of %s in its history', async (containerName, expected) => {
-  const {platform} = await createHistoryFixture();
+  const {platform} = await createTransferFixture();
   await renderApp(platform);
 
   await openContainer(containerName);
@@ -115,11 +105,11 @@ it.each([
 
 describe('while another screen changes the ledger', () => {
   it('reads no page', async () => {
-    const {platform} = await createHistoryFixture();
+    const {platform} = await createTransferFixture();
     await renderHistory(platform);
     platform.databaseDriver.onStatement = jest.fn();
 
-    await deleteEnvelope();
+    await deleteContainer('Envelope');
 
     expect(platform.databaseDriver.onStatement).not.toHaveBeenCalledWith(
       expect.stringMatching(PAGE_STATEMENT),
@@ -127,10 +117,10 @@ describe('while another screen changes the ledger', () => {
   });
 
   it('shows the change on return', async () => {
-    const {platform} = await createHistoryFixture();
+    const {platform} = await createTransferFixture();
     await renderHistory(platform);
 
-    await deleteEnvelope();
+    await deleteContainer('Envelope');
     await pressControl('tab', 'History');
 
     expect(getEntryLabels()[0]).toBe(
@@ -141,7 +131,7 @@ describe('while another screen changes the ledger', () => {
 
 describe('Undo', () => {
   async function openUndoDialog() {
-    const fixture = await createHistoryFixture();
+    const fixture = await createTransferFixture();
     await renderHistory(fixture.platform);
     await pressButton('Undo: rent');
     return fixture;
@@ -165,7 +155,7 @@ describe('Undo', () => {
 
   it('shows a failure in the dialog', async () => {
     const {platform} = await openUndoDialog();
-    failStatements(platform, /INSERT INTO holdings/, 'database or disk is full');
+    simulateFullDisk(platform, /INSERT INTO holdings/);
 
     await confirmUndo();
 
@@ -174,7 +164,7 @@ describe('Undo', () => {
 });
 
 it('masks the rows, the totals and the Undo dialog while amounts are hidden', async () => {
-  const {platform, settingsService} = await createHistoryFixture();
+  const {platform, settingsService} = await createTransferFixture();
   await settingsService.updateSettings({areAmountsHidden: true});
   await renderHistory(platform);
 

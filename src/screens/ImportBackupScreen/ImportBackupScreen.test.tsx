@@ -10,7 +10,7 @@ import {
 import {buildPayload} from '@test/backupPayloadBuilder';
 import {chooseFile, openImport, openPreview} from '@test/backupScreenHelpers';
 import {COUNTS_OF_61_USD} from '@test/builders';
-import {failStatements, suspendStatements} from '@test/databaseHelpers';
+import {simulateFullDisk, suspendStatements} from '@test/databaseHelpers';
 import {createLedgerFixture} from '@test/ledgerFixture';
 import {PIN, renderUnlockedApp, sendToBackground, submitPin} from '@test/lockHelpers';
 import {pressButton, renderApp} from '@test/renderApp';
@@ -94,7 +94,7 @@ it('returns to the imported containers with a toast', async () => {
 });
 
 it('retries after a full disk without asking for the file again', async () => {
-  const stopFailing = failStatements(await renderPreview(), /INSERT/, 'database or disk is full');
+  const stopFailing = simulateFullDisk(await renderPreview(), /INSERT/);
   await pressButton('Replace my records');
   await screen.findByText(/^Your phone is out of storage/);
 

@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {COUNTS_OF_61_USD} from '@test/builders';
 import {fillField, pressButton, pressControl, renderApp} from '@test/renderApp';
+import {getContainerLabels} from '@test/screenHelpers';
 import {buildUndecryptableRecord} from '@test/sync/foreignRecords';
 import {createDevice, createSyncedDevice, getAccountInput} from '@test/sync/syncFixture';
 import {renderSetupForm} from '@test/sync/syncScreenHelpers';
@@ -19,10 +20,6 @@ async function submitCredentials({syncCode, syncKey}) {
   await fillField('Sync code', syncCode.toLowerCase());
   await fillField('Sync key', syncKey);
   await pressButton('Connect');
-}
-
-function getRowLabels() {
-  return screen.getAllByLabelText(/, \$/).map(row => row.props.accessibilityLabel);
 }
 
 describe('on first run', () => {
@@ -71,26 +68,38 @@ describe('on a device with containers', () => {
     await submitCredentials(input);
   }
 
-  it('warns of a duplicate name, then keeps both sets', async () => {
+  it('warns of a duplicate name', async () => {
     await renderChoice();
+
     expect(await screen.findByText(/^“Safe” will appear twice/)).toBeOnTheScreen();
+  });
+
+  it('keeps both sets by default', async () => {
+    await renderChoice();
 
     await pressButton('Continue');
 
     await screen.findByText('Synced just now');
-    expect(getRowLabels()).toEqual(['Safe, $61.00', 'Safe (2), $0.00']);
+    expect(getContainerLabels()).toEqual(['Safe, $61.00', 'Safe (2), $0.00']);
   });
 
-  it('names what it deletes, then uses only the synced records', async () => {
+  it('names what using only the synced records deletes', async () => {
+    await renderChoice();
+
+    await pressControl('radio', /^Use only the synced records/);
+
+    expect(screen.getByText(/^“Safe” will be deleted/)).toBeOnTheScreen();
+  });
+
+  it('uses only the synced records after a confirmation', async () => {
     await renderChoice();
     await pressControl('radio', /^Use only the synced records/);
-    expect(screen.getByText(/^“Safe” will be deleted/)).toBeOnTheScreen();
 
     await pressButton('Continue');
     await pressButton('Delete');
 
     await screen.findByText('Synced just now');
-    expect(getRowLabels()).toEqual(['Safe, $61.00']);
+    expect(getContainerLabels()).toEqual(['Safe, $61.00']);
   });
 
   it('leaves sync off after cancelling', async () => {

@@ -1,9 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
-import {failStatements} from '@test/databaseHelpers';
+import {failStatements, simulateFullDisk} from '@test/databaseHelpers';
 import {
   createLockFixture,
-  emitLifecycleState,
   PIN,
   sendToBackground,
   submitPin,
@@ -11,6 +10,7 @@ import {
   WRONG_PIN,
 } from '@test/lockHelpers';
 import {fillField, flushUpdates, pressButton, renderApp} from '@test/renderApp';
+import {emitLifecycleState} from '@test/screenHelpers';
 
 describe('in PIN mode', () => {
   async function renderLockScreen() {
@@ -63,7 +63,7 @@ describe('in PIN mode', () => {
 
   it('explains that a full disk prevents the check', async () => {
     const {platform} = await renderLockScreen();
-    failStatements(platform, /COMMIT/, 'database or disk is full');
+    simulateFullDisk(platform);
 
     await submitPin(PIN);
 

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {createTestPlatform} from '@test/createTestPlatform';
-import {failStatements} from '@test/databaseHelpers';
+import {simulateFullDisk} from '@test/databaseHelpers';
 import {createLockFixture} from '@test/lockHelpers';
 import {pressButton, renderApp} from '@test/renderApp';
 
@@ -52,7 +52,7 @@ it('asks for an update, and offers no replacement, for a newer database', async 
 
 it('asks for free space, and offers no replacement, when a migration fills the disk', async () => {
   const platform = createTestPlatform();
-  failStatements(platform, /COMMIT/, 'database or disk is full');
+  simulateFullDisk(platform);
 
   await renderApp(platform);
 

@@ -1,14 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
-import {createTestPlatform} from '@test/createTestPlatform';
 import {failStatements} from '@test/databaseHelpers';
-import {pressButton, pressControl, renderApp} from '@test/renderApp';
-
-async function renderSettings(platform = createTestPlatform()) {
-  const app = await renderApp(platform);
-  await pressControl('tab', 'Settings');
-  return {app, platform};
-}
+import {pressButton, pressControl} from '@test/renderApp';
+import {renderSettings} from '@test/screenHelpers';
 
 async function selectDarkAppearance() {
   await pressButton('Appearance, System');

@@ -2,12 +2,12 @@ import {act, screen} from '@testing-library/react-native';
 
 import {buildAddition, COUNTS_OF_61_USD} from '@test/builders';
 import {fillField, pressButton} from '@test/renderApp';
+import {renderSettings} from '@test/screenHelpers';
 import {createSyncedDevice} from '@test/sync/syncFixture';
-import {renderSettings} from '@test/sync/syncScreenHelpers';
 
 async function renderStatus() {
   const fixture = await createSyncedDevice({counts: COUNTS_OF_61_USD});
-  await renderSettings(fixture.device);
+  await renderSettings(fixture.device.platform);
   await pressButton('Manage sync');
   return fixture;
 }

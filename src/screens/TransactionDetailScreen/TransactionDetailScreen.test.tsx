@@ -4,25 +4,26 @@ import {
   buildExchange,
   buildRecount,
   buildRemoval,
+  ONE_20_BILL,
   USD_5_BILL,
   USD_10_BILL,
   USD_20_BILL,
   USD_25_CENT_COIN,
 } from '@test/builders';
 import {failStatements, suspendStatements} from '@test/databaseHelpers';
-import {createHistoryFixture, ONE_20_USD_BILL} from '@test/historyFixture';
 import {
   confirmUndo,
   getBreakdownLabels,
   getEntryTitles,
   renderTransactionDetail,
 } from '@test/historyScreenHelpers';
+import {createTransferFixture} from '@test/ledgerFixture';
 import {fillField, pressButton} from '@test/renderApp';
 
 const BREAKDOWN_STATEMENT = /FROM transaction_lines AS line/;
 
 it('shows a spinner while loading', async () => {
-  const {platform} = await createHistoryFixture();
+  const {platform} = await createTransferFixture();
   suspendStatements(platform, BREAKDOWN_STATEMENT);
 
   await renderTransactionDetail(platform, 'rent');
@@ -31,7 +32,7 @@ it('shows a spinner while loading', async () => {
 });
 
 it('loads the transaction on retry after a failed read', async () => {
-  const {platform} = await createHistoryFixture();
+  const {platform} = await createTransferFixture();
   const stopFailing = failStatements(platform, BREAKDOWN_STATEMENT);
   await renderTransactionDetail(platform, 'rent');
 
@@ -44,15 +45,14 @@ it('loads the transaction on retry after a failed read', async () => {
 it.each([
   {
     title: 'Cash removed',
-    buildInput: safe =>
-      buildRemoval(safe, ONE_20_USD_BILL, {returnedQuantities: {[USD_5_BILL.id]: 1}}),
+    buildInput: safe => buildRemoval(safe, ONE_20_BILL, {returnedQuantities: {[USD_5_BILL.id]: 1}}),
     headline: 'Removed',
     amount: '−$15.00',
     rows: ['$20 bills, quantity 1, $20.00', '$5 bills, quantity 1, $5.00'],
   },
   {
     title: 'Bill broken',
-    buildInput: safe => buildExchange(safe, ONE_20_USD_BILL, {[USD_10_BILL.id]: 2}),
+    buildInput: safe => buildExchange(safe, ONE_20_BILL, {[USD_10_BILL.id]: 2}),
     headline: 'Bill broken',
     amount: '$20.00',
     rows: ['$20 bills, quantity 1, $20.00', '$10 bills, quantity 2, $20.00'],
@@ -72,7 +72,7 @@ it.each([
     rows: ['$20 bills, quantity 2, $40.00', '25¢ coins, quantity 4, $1.00'],
   },
 ])('shows "$headline" with its breakdown', async ({title, buildInput, headline, amount, rows}) => {
-  const {platform, ledgerService, safe} = await createHistoryFixture();
+  const {platform, ledgerService, safe} = await createTransferFixture();
   await ledgerService.saveTransaction(buildInput(safe));
 
   await renderTransactionDetail(platform, title);
@@ -82,21 +82,30 @@ it.each([
 });
 
 describe('Undo', () => {
-  it('strikes the amount through and shows the time of the undo', async () => {
-    const {platform} = await createHistoryFixture();
+  it('strikes the amount through', async () => {
+    const {platform} = await createTransferFixture();
     await renderTransactionDetail(platform, 'rent');
-    platform.clock.setWallTime('2027-01-08T15:30:00.000Z');
 
     await pressButton('Undo this entry');
     await confirmUndo();
 
     const amount = within(screen.getByLabelText('Transferred')).getByText('$20.00');
     expect(amount).toHaveStyle({textDecorationLine: 'line-through'});
+  });
+
+  it('shows the time of the undo', async () => {
+    const {platform} = await createTransferFixture();
+    await renderTransactionDetail(platform, 'rent');
+    platform.clock.setWallTime('2027-01-08T15:30:00.000Z');
+
+    await pressButton('Undo this entry');
+    await confirmUndo();
+
     expect(screen.getByText('Friday, January 8, 2027 · 3:30 PM')).toBeOnTheScreen();
   });
 
   it('explains that a later entry blocks it', async () => {
-    const {platform} = await createHistoryFixture();
+    const {platform} = await createTransferFixture();
 
     await renderTransactionDetail(platform, 'Cash added');
 
@@ -104,7 +113,7 @@ describe('Undo', () => {
   });
 
   it('explains that a deleted container blocks it', async () => {
-    const {platform, containerService, envelope} = await createHistoryFixture();
+    const {platform, containerService, envelope} = await createTransferFixture();
     await containerService.deleteContainer(envelope.id);
 
     await renderTransactionDetail(platform, 'rent');
@@ -117,7 +126,7 @@ describe('Undo', () => {
 
 describe('editing the note', () => {
   async function typeNote(text) {
-    const fixture = await createHistoryFixture();
+    const fixture = await createTransferFixture();
     await renderTransactionDetail(fixture.platform, 'rent');
     await pressButton('Edit note');
     await fillField('Note', text);
@@ -169,7 +178,7 @@ describe('editing the note', () => {
 
 describe('the count sheet', () => {
   async function openRecountSheet(settings = {}) {
-    const {platform, ledgerService, settingsService, safe} = await createHistoryFixture();
+    const {platform, ledgerService, settingsService, safe} = await createTransferFixture();
     await ledgerService.saveTransaction(
       buildRecount(safe, {[USD_20_BILL.id]: 3}, {note: 'Closing'}),
     );

@@ -11,7 +11,7 @@ import {
 } from '@test/backupFixture';
 import {buildPayload} from '@test/backupPayloadBuilder';
 import {COUNTS_OF_61_USD} from '@test/builders';
-import {dumpTables, failStatements} from '@test/databaseHelpers';
+import {dumpTables, simulateFullDisk} from '@test/databaseHelpers';
 import {createServicesFixture} from '@test/ledgerFixture';
 
 async function createFixtureWithSafe() {
@@ -112,7 +112,7 @@ it('keeps the earlier data when a write fails halfway through 5,000 transactions
 
 it('reports a full disk', async () => {
   const fixture = await createFixtureWithSafe();
-  failStatements(fixture.platform, /INSERT INTO transaction_lines/, 'database or disk is full');
+  simulateFullDisk(fixture.platform, /INSERT INTO transaction_lines/);
 
   const importPromise = importFile(fixture, await buildBackupFile(buildPayload()));
 

@@ -6,17 +6,15 @@ import {describeLedger, exportFile, getTotalsByName, importFile} from '@test/bac
 import {
   buildAddition,
   buildContainerInput,
-  buildDenomination,
   buildRecount,
   buildRemoval,
   buildTransfer,
   EUR_50_BILL,
+  ONE_20_BILL,
+  USD_5_COIN,
   USD_20_BILL,
 } from '@test/builders';
 import {createDevice, createSyncedPair, syncDevices} from '@test/sync/syncFixture';
-
-const ONE_20_BILL = {[USD_20_BILL.id]: 1};
-const CUSTOM_COIN = buildDenomination('USD', 'coin', 500);
 
 let server;
 let deviceA;
@@ -101,14 +99,14 @@ describe('import on a device with sync credentials', () => {
   });
 
   it('keeps a denomination that the backup marks as removed', async () => {
-    await deviceA.denominationService.addDenomination(CUSTOM_COIN);
-    await deviceA.denominationService.removeDenomination(CUSTOM_COIN);
+    await deviceA.denominationService.addDenomination(USD_5_COIN);
+    await deviceA.denominationService.removeDenomination(USD_5_COIN);
     const fileBytes = await exportFile(deviceA);
-    await deviceA.denominationService.addDenomination(CUSTOM_COIN);
+    await deviceA.denominationService.addDenomination(USD_5_COIN);
 
     await importFile(deviceA, fileBytes);
 
-    expect(await findDenomination(deviceA, CUSTOM_COIN)).toMatchObject({deletedAt: null});
+    expect(await findDenomination(deviceA, USD_5_COIN)).toMatchObject({deletedAt: null});
   });
 
   it('changes nothing when the sync before it fails', async () => {
@@ -150,10 +148,10 @@ describe('a round trip after a sync conflict', () => {
   }
 
   async function countRemovedDenomination() {
-    await deviceA.denominationService.addDenomination(CUSTOM_COIN);
+    await deviceA.denominationService.addDenomination(USD_5_COIN);
     await syncDevices(deviceA, deviceB);
-    await deviceA.denominationService.removeDenomination(CUSTOM_COIN);
-    await saveTransaction(deviceB, buildAddition(container, {[CUSTOM_COIN.id]: 1}));
+    await deviceA.denominationService.removeDenomination(USD_5_COIN);
+    await saveTransaction(deviceB, buildAddition(container, {[USD_5_COIN.id]: 1}));
   }
 
   async function mixCurrencies() {

@@ -3,14 +3,15 @@ import {parse} from 'papaparse';
 import {createI18n} from '@i18n/createI18n';
 import {createMoneyFormatter} from '@i18n/createMoneyFormatter';
 import {en} from '@i18n/locales/en';
-import {buildDenomination, buildRemoval, COUNTS_OF_61_USD, USD_5_BILL} from '@test/builders';
 import {
-  buildHistoryFilter,
-  createHistoryFixture,
-  createLongHistoryFixture,
-  ONE_20_USD_BILL,
-} from '@test/historyFixture';
-import {createLedgerFixture} from '@test/ledgerFixture';
+  buildDenomination,
+  buildRemoval,
+  COUNTS_OF_61_USD,
+  ONE_20_BILL,
+  USD_5_BILL,
+} from '@test/builders';
+import {buildHistoryFilter, createLongHistoryFixture} from '@test/historyFixture';
+import {createLedgerFixture, createTransferFixture} from '@test/ledgerFixture';
 
 function buildExportRequest(overrides = {}) {
   const {describeDenomination} = createMoneyFormatter(createI18n('en').t, 'en-US', false);
@@ -41,7 +42,7 @@ async function createRemovalFixture(overrides = {}) {
   const fixture = await createLedgerFixture({counts: COUNTS_OF_61_USD});
   fixture.platform.clock.advanceTime(60_000);
   await fixture.ledgerService.saveTransaction(
-    buildRemoval(fixture.container, ONE_20_USD_BILL, overrides),
+    buildRemoval(fixture.container, ONE_20_BILL, overrides),
   );
   return fixture;
 }
@@ -110,7 +111,7 @@ it.each([
 });
 
 it('marks an undone transaction and leaves it out of Net', async () => {
-  const fixture = await createHistoryFixture();
+  const fixture = await createTransferFixture();
   await fixture.ledgerService.undoTransaction(fixture.transfer.id);
 
   const [row] = await exportRows(fixture, {
@@ -121,7 +122,7 @@ it('marks an undone transaction and leaves it out of Net', async () => {
 });
 
 it('names the deleted side of a transfer', async () => {
-  const fixture = await createHistoryFixture();
+  const fixture = await createTransferFixture();
   await fixture.containerService.deleteContainer(fixture.envelope.id);
 
   const [row] = await exportRows(fixture);

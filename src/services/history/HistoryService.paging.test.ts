@@ -1,10 +1,6 @@
-import {buildAddition} from '@test/builders';
-import {
-  buildHistoryFilter,
-  createHistoryFixture,
-  createLongHistoryFixture,
-  ONE_20_USD_BILL,
-} from '@test/historyFixture';
+import {buildAddition, ONE_20_BILL} from '@test/builders';
+import {buildHistoryFilter, createLongHistoryFixture} from '@test/historyFixture';
+import {createTransferFixture} from '@test/ledgerFixture';
 
 async function readPages(historyService, filter, firstCursor, cursorName) {
   const pages = [await historyService.getPage(filter, firstCursor)];
@@ -61,9 +57,9 @@ describe.each([
 });
 
 it('sorts by occurredAt while undo eligibility follows createdAt', async () => {
-  const {historyService, ledgerService, safe} = await createHistoryFixture();
+  const {historyService, ledgerService, safe} = await createTransferFixture();
   await ledgerService.saveTransaction(
-    buildAddition(safe, ONE_20_USD_BILL, {
+    buildAddition(safe, ONE_20_BILL, {
       note: 'backdated',
       occurredAt: '2026-05-01T10:00:00.000Z',
     }),

@@ -3,11 +3,13 @@ import {
   buildRecount,
   buildRemoval,
   EUR_50_BILL,
+  ONE_20_BILL,
   USD_5_BILL,
   USD_10_BILL,
   USD_20_BILL,
 } from '@test/builders';
-import {buildHistoryFilter, createHistoryFixture, ONE_20_USD_BILL} from '@test/historyFixture';
+import {buildHistoryFilter} from '@test/historyFixture';
+import {createTransferFixture} from '@test/ledgerFixture';
 
 async function getFlows({historyService}, filterOverrides = {}) {
   const totals = await historyService.getFlowTotals(buildHistoryFilter(filterOverrides));
@@ -15,7 +17,7 @@ async function getFlows({historyService}, filterOverrides = {}) {
 }
 
 it('leaves out a transfer between two viewed containers', async () => {
-  const fixture = await createHistoryFixture();
+  const fixture = await createTransferFixture();
 
   expect(await getFlows(fixture)).toEqual([['USD', 6100, 0]]);
 });
@@ -24,13 +26,13 @@ it.each([
   ['safe', [['USD', 6100, 2000]]],
   ['envelope', [['USD', 2000, 0]]],
 ])('counts a transfer from the side of the %s', async (containerName, expected) => {
-  const fixture = await createHistoryFixture();
+  const fixture = await createTransferFixture();
 
   expect(await getFlows(fixture, {containerId: fixture[containerName].id})).toEqual(expected);
 });
 
 it('counts a transfer to a deleted container as an outflow', async () => {
-  const fixture = await createHistoryFixture();
+  const fixture = await createTransferFixture();
 
   await fixture.containerService.deleteContainer(fixture.envelope.id);
 
@@ -38,7 +40,7 @@ it('counts a transfer to a deleted container as an outflow', async () => {
 });
 
 it('leaves out an undone transaction', async () => {
-  const fixture = await createHistoryFixture();
+  const fixture = await createTransferFixture();
 
   await fixture.ledgerService.undoTransaction(fixture.transfer.id);
 
@@ -46,17 +48,17 @@ it('leaves out an undone transaction', async () => {
 });
 
 it('leaves out an exchange', async () => {
-  const fixture = await createHistoryFixture();
+  const fixture = await createTransferFixture();
 
   await fixture.ledgerService.saveTransaction(
-    buildExchange(fixture.safe, ONE_20_USD_BILL, {[USD_10_BILL.id]: 2}),
+    buildExchange(fixture.safe, ONE_20_BILL, {[USD_10_BILL.id]: 2}),
   );
 
   expect(await getFlows(fixture, {type: 'exchange'})).toEqual([['USD', 0, 0]]);
 });
 
 it('counts the difference that a recount found', async () => {
-  const fixture = await createHistoryFixture();
+  const fixture = await createTransferFixture();
 
   await fixture.ledgerService.saveTransaction(buildRecount(fixture.safe, {[USD_20_BILL.id]: 2}));
 
@@ -64,17 +66,17 @@ it('counts the difference that a recount found', async () => {
 });
 
 it('counts a payment net of its change', async () => {
-  const fixture = await createHistoryFixture();
+  const fixture = await createTransferFixture();
 
   await fixture.ledgerService.saveTransaction(
-    buildRemoval(fixture.safe, ONE_20_USD_BILL, {returnedQuantities: {[USD_5_BILL.id]: 1}}),
+    buildRemoval(fixture.safe, ONE_20_BILL, {returnedQuantities: {[USD_5_BILL.id]: 1}}),
   );
 
   expect(await getFlows(fixture, {type: 'remove'})).toEqual([['USD', 0, 1500]]);
 });
 
 it('totals each currency separately', async () => {
-  const fixture = await createHistoryFixture();
+  const fixture = await createTransferFixture();
 
   await fixture.createContainer({
     name: 'Wallet',

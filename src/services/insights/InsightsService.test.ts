@@ -10,13 +10,13 @@ import {
   buildRemoval,
   buildTransfer,
   EUR_50_BILL,
+  ONE_20_BILL,
   USD_10_BILL,
   USD_20_BILL,
 } from '@test/builders';
 import {createLedgerFixture, createServicesFixture} from '@test/ledgerFixture';
 import {applyOperation, operationArbitrary} from '@test/randomOperations';
 
-const ONE_20_BILL = {[USD_20_BILL.id]: 1};
 const THREE_20_BILLS = {[USD_20_BILL.id]: 3};
 
 /** "Safe" has held 3 × $20 since before the six-month period, and "Envelope" is empty. */

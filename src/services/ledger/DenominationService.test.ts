@@ -1,9 +1,12 @@
 import {DenominationNotRemovableError, DuplicateDenominationError} from '@domain/ledger/errors';
-import {buildAddition, buildDenomination, USD_20_BILL} from '@test/builders';
+import {
+  buildAddition,
+  buildDenomination,
+  USD_2_BILL,
+  USD_5_COIN,
+  USD_20_BILL,
+} from '@test/builders';
 import {createLedgerFixture, createServicesFixture} from '@test/ledgerFixture';
-
-const USD_2_BILL = buildDenomination('USD', 'bill', 200);
-const USD_5_COIN = buildDenomination('USD', 'coin', 500);
 
 async function findListItem(denominationService, {id}) {
   const denominations = await denominationService.listDenominations('USD');

@@ -11,7 +11,7 @@ import {
   USD_20_BILL,
   USD_5_BILL,
 } from '@test/builders';
-import {dumpTables, failStatements} from '@test/databaseHelpers';
+import {dumpTables, simulateFullDisk} from '@test/databaseHelpers';
 import {createLedgerFixture} from '@test/ledgerFixture';
 
 it.each([
@@ -133,7 +133,7 @@ it('keeps createdAt increasing when the clock goes back', async () => {
 
 it('reports a full disk', async () => {
   const {ledgerService, container, platform} = await createLedgerFixture();
-  failStatements(platform, /COMMIT/, 'database or disk is full');
+  simulateFullDisk(platform);
 
   const savePromise = ledgerService.saveTransaction(buildAddition(container, COUNTS_OF_61_USD));
 

@@ -1,26 +1,8 @@
 import {UndoNotAllowedError} from '@domain/ledger/errors';
-import {
-  buildAddition,
-  buildRecount,
-  buildTransfer,
-  COUNTS_OF_61_USD,
-  USD_20_BILL,
-} from '@test/builders';
-import {createLedgerFixture} from '@test/ledgerFixture';
+import {buildAddition, buildRecount, COUNTS_OF_61_USD, ONE_20_BILL} from '@test/builders';
+import {createLedgerFixture, createTransferFixture} from '@test/ledgerFixture';
 
 import {readTransaction} from './readTransaction';
-
-const ONE_20_BILL = {[USD_20_BILL.id]: 1};
-
-async function createTransferFixture() {
-  const fixture = await createLedgerFixture({counts: COUNTS_OF_61_USD});
-  const safe = fixture.container;
-  const envelope = await fixture.createContainer({name: 'Envelope'});
-  const transfer = await fixture.ledgerService.saveTransaction(
-    buildTransfer(safe, envelope, ONE_20_BILL),
-  );
-  return {...fixture, safe, envelope, transfer};
-}
 
 it('restores both containers of a transfer', async () => {
   const {ledgerService, getTotalMinor, safe, envelope, transfer} = await createTransferFixture();

@@ -18,12 +18,12 @@ import {
   buildTransfer,
   COUNTS_OF_61_USD,
   EUR_50_BILL,
+  ONE_20_BILL,
   USD_10_BILL,
   USD_20_BILL,
 } from '@test/builders';
 import {createLedgerFixture} from '@test/ledgerFixture';
 
-const ONE_20_BILL = {[USD_20_BILL.id]: 1};
 const ONE_10_BILL = {[USD_10_BILL.id]: 1};
 
 it.each([

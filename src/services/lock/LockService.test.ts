@@ -5,7 +5,7 @@ import {
   PinLockoutError,
   WrongPinError,
 } from '@domain/lock/errors';
-import {failStatements} from '@test/databaseHelpers';
+import {failStatements, simulateFullDisk} from '@test/databaseHelpers';
 import {createServicesFixture} from '@test/ledgerFixture';
 
 const PIN = '2468';
@@ -127,7 +127,7 @@ describe('verifyPin', () => {
 
   it.each([PIN, WRONG_PIN])('does not reveal whether %s is correct on a full disk', async pin => {
     const {lockService, platform} = await createPinFixture();
-    failStatements(platform, /COMMIT/, 'database or disk is full');
+    simulateFullDisk(platform);
 
     await expect(lockService.verifyPin(pin)).rejects.toThrow(PinAttemptNotStoredError);
   });

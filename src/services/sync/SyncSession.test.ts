@@ -2,8 +2,8 @@ import {hasPendingRecords} from '@db/queries/pendingRecordQueries';
 import {NewerRecordError, ServerUnreachableError, UnreadableRecordError} from '@domain/sync/errors';
 import {buildAddition, buildContainerInput, COUNTS_OF_61_USD, USD_20_BILL} from '@test/builders';
 import {failStatements} from '@test/databaseHelpers';
+import {readLedger} from '@test/readLedger';
 import {buildEncryptedRecord, buildUndecryptableRecord} from '@test/sync/foreignRecords';
-import {readLedger} from '@test/sync/readLedger';
 import {createSyncedDevice, createSyncedPair, syncDevices} from '@test/sync/syncFixture';
 
 function addBill(device, container) {

@@ -1,25 +1,18 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {StatusBar} from 'react-native';
 
-import {PASSPHRASE, readFixtureFile} from '@test/backupFixture';
+import {readFixtureFile} from '@test/backupFixture';
+import {openPreview} from '@test/backupScreenHelpers';
 import {suspendStatements} from '@test/databaseHelpers';
 import {createLockFixture, PIN, sendToBackground, submitPin} from '@test/lockHelpers';
-import {fillField, pressButton, pressControl, renderApp} from '@test/renderApp';
+import {pressButton, renderApp} from '@test/renderApp';
 
 async function renderImportPreview() {
   const {platform, settingsService} = await createLockFixture('pin');
   await settingsService.updateSettings({appearance: 'dark'});
   await renderApp(platform);
   await submitPin(PIN);
-  platform.fileAccess.fileToPick = {
-    name: 'sample-backup.json',
-    bytes: readFixtureFile('sample-backup.json'),
-  };
-  await pressControl('tab', 'Settings');
-  await pressButton('Import backup');
-  await pressButton('Choose file');
-  await fillField('Passphrase', PASSPHRASE);
-  await pressButton('Open backup');
+  await openPreview(platform, readFixtureFile('sample-backup.json'));
   await screen.findByRole('button', {name: 'Replace my records'});
   return platform;
 }

@@ -2,12 +2,13 @@ import {screen} from '@testing-library/react-native';
 
 import {failStatements} from '@test/databaseHelpers';
 import {pressButton} from '@test/renderApp';
+import {renderSettings} from '@test/screenHelpers';
 import {createSyncedDevice} from '@test/sync/syncFixture';
-import {pressSyncToggle, renderSettings} from '@test/sync/syncScreenHelpers';
+import {pressSyncToggle} from '@test/sync/syncScreenHelpers';
 
 it('turns sync on again without asking for the code or the key', async () => {
   const {device} = await createSyncedDevice();
-  await renderSettings(device);
+  await renderSettings(device.platform);
   await pressSyncToggle();
   device.platform.clock.setWallTime('2027-01-08T10:15:00.000Z');
 
@@ -18,7 +19,7 @@ it('turns sync on again without asking for the code or the key', async () => {
 
 it('stays off and names the cause when turning on fails', async () => {
   const {device} = await createSyncedDevice();
-  await renderSettings(device);
+  await renderSettings(device.platform);
   await pressSyncToggle();
   device.platform.connectivity.setConnected(false);
 
@@ -31,7 +32,7 @@ it('stays off and names the cause when turning on fails', async () => {
 it('loads on retry after a failed read', async () => {
   const {device} = await createSyncedDevice();
   const stopFailing = failStatements(device.platform, /FROM deletion_notices/);
-  await renderSettings(device);
+  await renderSettings(device.platform);
   await screen.findByText('Your sync settings didn’t load.');
 
   stopFailing();

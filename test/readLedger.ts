@@ -1,15 +1,14 @@
 import {selectAllContainers} from '@db/queries/containerQueries';
 import {selectAllDenominations} from '@db/queries/denominationQueries';
 import {selectSignedHoldings} from '@db/queries/holdingQueries';
-import {selectTransactionsWithLines} from '@db/queries/transactionQueries';
+import {selectAllTransactionIds, selectTransactionsWithLines} from '@db/queries/transactionQueries';
 
 /** Everything that two synced devices must agree on. */
 export function readLedger({database}) {
   return database.read(async executor => {
     const containers = await selectAllContainers(executor);
-    const transactionRows = await executor.execute('SELECT id FROM transactions');
     const containerIds = containers.map(({id}) => id);
-    const transactionIds = transactionRows.map(({id}) => id);
+    const transactionIds = await selectAllTransactionIds(executor);
     return {
       containers,
       denominations: await selectAllDenominations(executor),
