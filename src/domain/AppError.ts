@@ -1,4 +1,4 @@
-export type ErrorValues = Record<string, string | number>;
+type ErrorValues = Record<string, string | number>;
 
 /** The serializable form of an error. `code` selects the translated message. */
 export type ErrorPayload = ErrorValues & {code: string};

@@ -30,12 +30,12 @@ export interface Connectivity {
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
 }
 
-export interface KeepAwake {
+interface KeepAwake {
   activate(): void;
   deactivate(): void;
 }
 
-export interface SystemAppearance {
+interface SystemAppearance {
   /** Sets the theme of the views that the system draws, such as the cursor and the pickers. */
   setAppearance(appearance: Appearance): void;
 }
