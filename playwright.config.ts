@@ -11,8 +11,9 @@ const SMALL_PHONE = {width: 320, height: 640};
 const SCREENSHOT_VARIANTS = {
   light: {},
   dark: {colorScheme: 'dark'},
-  'small-spanish': {viewport: SMALL_PHONE, locale: 'es-US'},
+  'small-spanish': {viewport: SMALL_PHONE, locale: 'es-ES'},
   'small-large-text': {viewport: SMALL_PHONE, fontScale: 2},
+  'small-spanish-large-text': {viewport: SMALL_PHONE, locale: 'es-ES', fontScale: 2},
 };
 
 export default defineConfig({

@@ -1,3 +1,4 @@
+import {dragFirstRow} from './support/containerActions';
 import {SAFE_AND_ENVELOPE} from './support/ledgerSeeds';
 import {expect, test} from './support/test';
 
@@ -36,7 +37,7 @@ test('a new container survives a restart', async ({app}) => {
 
 test('a goal shows its progress', async ({app}) => {
   await app.launchWithLedger(SAFE_AND_ENVELOPE);
-  await app.openContainer('Safe');
+  await app.pressRow('Safe');
   await app.pressButton('Edit');
   await app.fillField('Goal (optional)', '200');
 
@@ -47,13 +48,8 @@ test('a goal shows its progress', async ({app}) => {
 
 test('dragging a handle reorders the containers', async ({app, page}) => {
   await app.launchWithLedger(SAFE_AND_ENVELOPE);
-  const handle = await page.getByTestId('drag-handle').first().boundingBox();
 
-  await page.mouse.move(handle.x + 20, handle.y + 30);
-  await page.mouse.down();
-  // The list starts the drag after the press delay.
-  await page.waitForTimeout(500);
-  await page.mouse.move(handle.x + 20, handle.y + 120, {steps: 20});
+  await dragFirstRow(app, 90);
   await page.mouse.up();
 
   await expect(page.getByRole('button', {name: /, \$/})).toContainText(['Envelope', 'Safe']);

@@ -1,13 +1,19 @@
-import {fillNote, fillQuantities, getFooter, openCount} from './support/countActions';
+import {
+  closeKeyboard,
+  fillNote,
+  fillQuantities,
+  getFooter,
+  launchCount,
+} from './support/countActions';
+import {addDenomination} from './support/denominationActions';
+import {getEntries} from './support/historyActions';
 import {SAFE_AND_ENVELOPE} from './support/ledgerSeeds';
 import {expect, test} from './support/test';
-
-const HISTORY_ROW_NAME = /, \d+:\d\d [AP]M$/;
 
 test('acceptance 2: an opening count shows in the footer, then in the detail view', async ({
   app,
 }) => {
-  await openCount(app, 'Add', {containers: [{name: 'Safe'}]});
+  await launchCount(app, 'add', {containers: [{name: 'Safe'}]});
 
   await fillQuantities(app, {'$20 bills': 3, '25¢ coins': 4});
   await expect(getFooter(app).getByText('$61.00', {exact: true})).toBeVisible();
@@ -18,11 +24,8 @@ test('acceptance 2: an opening count shows in the footer, then in the detail vie
   await expect(app.getText('$61.00')).toBeVisible();
 });
 
-test('acceptance 3: a cancelled count changes neither the total nor the history', async ({
-  app,
-  page,
-}) => {
-  await openCount(app, 'Add');
+test('acceptance 3: a cancelled count changes neither the total nor the history', async ({app}) => {
+  await launchCount(app, 'add');
   await fillQuantities(app, {'$10 bills': 5});
 
   await app.pressButton('Cancel');
@@ -30,13 +33,13 @@ test('acceptance 3: a cancelled count changes neither the total nor the history'
 
   await expect(app.getText('$61.00')).toBeVisible();
   await app.pressButton('History');
-  await expect(page.getByRole('button', {name: HISTORY_ROW_NAME})).toHaveCount(1);
+  await expect(getEntries(app)).toHaveCount(1);
 });
 
 test('acceptance 4: removing more than is held shows the limit and disables Save', async ({
   app,
 }) => {
-  await openCount(app, 'Remove');
+  await launchCount(app, 'remove');
 
   await fillQuantities(app, {'$20 bills': 4});
 
@@ -48,10 +51,11 @@ test('acceptance 5: a transfer moves the cash and appears in both histories', as
   app,
   page,
 }) => {
-  await openCount(app, 'Transfer');
+  await launchCount(app, 'transfer');
 
   await app.pressButton('Increase $20 bills');
   await fillNote(app, 'rent');
+  await closeKeyboard(app);
   await app.pressButton('Save');
 
   await app.pressButton('Back');
@@ -66,7 +70,7 @@ test('acceptance 5: a transfer moves the cash and appears in both histories', as
 
 test('acceptance 6: a container of another currency is not offered as a target', async ({app}) => {
   const containers = [...SAFE_AND_ENVELOPE.containers, {name: 'Wallet', currencyCode: 'EUR'}];
-  await openCount(app, 'Transfer', {...SAFE_AND_ENVELOPE, containers});
+  await launchCount(app, 'transfer', {...SAFE_AND_ENVELOPE, containers});
 
   await app.pressButton('To: Envelope');
 
@@ -76,14 +80,14 @@ test('acceptance 6: a container of another currency is not offered as a target',
 });
 
 test('the whole USD grid fits above the footer', async ({app}) => {
-  await openCount(app, 'Add');
+  await launchCount(app, 'add');
 
   await expect(app.getButton('Increase $100 bills')).toBeInViewport({ratio: 1});
   await expect(app.getButton('Increase $1 bills')).toBeInViewport({ratio: 1});
 });
 
 test('a whole count and its note are typed without closing the keyboard', async ({app, page}) => {
-  await openCount(app, 'Add');
+  await launchCount(app, 'add');
   await app.getField('$100 bills, quantity').focus();
 
   for (const field of await page.getByRole('textbox').all()) {
@@ -97,7 +101,7 @@ test('a whole count and its note are typed without closing the keyboard', async 
 });
 
 test('a tap on a quantity selects it, so that typing replaces it', async ({app, page}) => {
-  await openCount(app, 'Add');
+  await launchCount(app, 'add');
   await fillQuantities(app, {'$20 bills': 37});
   const field = app.getField('$20 bills, quantity');
   // The wrapper receives the touch, so that a swipe from the field scrolls on Android.
@@ -112,7 +116,7 @@ test('a tap on a quantity selects it, so that typing replaces it', async ({app, 
 
 test('a note that is too long keeps its end', async ({app}) => {
   const note = `${'n'.repeat(500)} end`;
-  await openCount(app, 'Add');
+  await launchCount(app, 'add');
   await app.pressButton('Add a note');
 
   await app.fillField('Note', note);
@@ -121,7 +125,7 @@ test('a note that is too long keeps its end', async ({app}) => {
 });
 
 test('the amount sheet focuses its field', async ({app}) => {
-  await openCount(app, 'Add');
+  await launchCount(app, 'add');
 
   await app.pressButton(/Enter amount$/);
 
@@ -129,7 +133,7 @@ test('the amount sheet focuses its field', async ({app}) => {
 });
 
 test('Previous selects the quantity before, so that typing replaces it', async ({app, page}) => {
-  await openCount(app, 'Add');
+  await launchCount(app, 'add');
   await app.fillField('$20 bills, quantity', '37');
   await app.pressButton('Next');
 
@@ -141,9 +145,10 @@ test('Previous selects the quantity before, so that typing replaces it', async (
 });
 
 test('a held stepper repeats up to the available count', async ({app, page}) => {
-  await openCount(app, 'Remove');
+  await launchCount(app, 'remove');
 
   await app.getButton('Increase 25¢ coins').hover();
+  await app.waitUntilStable();
   await page.mouse.down();
   await expect(app.getField('25¢ coins, quantity')).toHaveValue('4');
   await page.mouse.up();
@@ -152,12 +157,9 @@ test('a held stepper repeats up to the available count', async ({app, page}) => 
 });
 
 test('a custom coin is counted', async ({app}) => {
-  await openCount(app, 'Add');
+  await launchCount(app, 'add');
 
-  await app.pressButton('Add denomination');
-  await app.pressControl('radio', 'Coin');
-  await app.fillField('Value', '2.50');
-  await app.pressButton('Add value');
+  await addDenomination(app, 'coin', '2.50');
   await app.pressButton('Increase $2.50 coins');
   await app.pressButton('Save');
 
@@ -168,7 +170,7 @@ test.describe('at 320 points with twice the font size', () => {
   test.use({viewport: {width: 320, height: 640}, fontScale: 2});
 
   test('the first and the last stepper and Save are usable', async ({app}) => {
-    await openCount(app, 'Add');
+    await launchCount(app, 'add');
 
     await app.pressButton('Increase $100 bills');
     await app.pressButton('Increase 1¢ coins');

@@ -1,14 +1,20 @@
-import {enterAmount, fillQuantities, getFooter, openCount} from './support/countActions';
+import {openMenuAction} from './support/containerActions';
+import {
+  enterAmount,
+  fillDate,
+  fillQuantities,
+  getFooter,
+  launchCount,
+  openChange,
+} from './support/countActions';
+import {SAFE_AND_ENVELOPE} from './support/ledgerSeeds';
 import {expect, test} from './support/test';
 
-// The preview copies its database to IndexedDB after each commit.
-const STORAGE_TIMEOUT_MS = 2000;
-
 test('a payment with change is one entry', async ({app}) => {
-  await openCount(app, 'Remove');
+  await launchCount(app, 'remove');
 
   await app.pressButton('Increase $20 bills');
-  await app.pressButton('Change');
+  await openChange(app);
   await fillQuantities(app, {'$5 bills': 1, '$1 bills': 2, '25¢ coins': 2});
   await app.pressButton('Save');
 
@@ -17,7 +23,7 @@ test('a payment with change is one entry', async ({app}) => {
 });
 
 test('a typed amount stays fixed when other cash is paid', async ({app}) => {
-  await openCount(app, 'Remove');
+  await launchCount(app, 'remove');
   await enterAmount(app, '20.50');
 
   await app.pressButton('Increase $20 bills');
@@ -28,8 +34,8 @@ test('a typed amount stays fixed when other cash is paid', async ({app}) => {
 });
 
 test('a bill is broken once both sides match', async ({app}) => {
-  await openCount(app, 'More');
-  await app.pressButton(/^Break a bill,/);
+  await app.launchWithLedger(SAFE_AND_ENVELOPE);
+  await openMenuAction(app, 'Safe', 'exchange');
   await app.pressButton('Increase $20 bills');
   await app.pressButton('Continue');
 
@@ -43,7 +49,7 @@ test('a bill is broken once both sides match', async ({app}) => {
 });
 
 test('a removal over the limit is saved after a recount', async ({app}) => {
-  await openCount(app, 'Remove');
+  await launchCount(app, 'remove');
   await fillQuantities(app, {'$20 bills': 4});
 
   await app.pressButton('Recount');
@@ -57,13 +63,12 @@ test('a removal over the limit is saved after a recount', async ({app}) => {
 });
 
 test('an entry dated before a recount replaces that recount', async ({app}) => {
-  await openCount(app, 'Add', {
+  await launchCount(app, 'add', {
     containers: [{name: 'Safe'}],
     transactions: [{type: 'recount', targetName: 'Safe', cash: {bill: {2000: 1}}}],
   });
   await app.pressButton('Increase $20 bills');
-  await app.pressButton('Date and time: Now');
-  await app.fillField('Date and time', '2020-03-14T09:30');
+  await fillDate(app, '2020-03-14T09:30');
   await app.pressButton('Done');
 
   await app.pressButton('Save');
@@ -74,10 +79,10 @@ test('an entry dated before a recount replaces that recount', async ({app}) => {
   await expect(app.getField('$20 bills, quantity 1, $20.00')).toBeVisible();
 });
 
-test('an unfinished count is offered after a relaunch', async ({app, page}) => {
-  await openCount(app, 'Add');
+test('an unfinished count is offered after a relaunch', async ({app}) => {
+  await launchCount(app, 'add');
   await fillQuantities(app, {'$10 bills': 5});
-  await page.waitForTimeout(STORAGE_TIMEOUT_MS);
+  await app.waitUntilStored('INTO drafts');
 
   await app.launch();
   await expect(app.getButton('Safe, $61.00')).toBeVisible();

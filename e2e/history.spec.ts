@@ -1,40 +1,14 @@
-import fs from 'node:fs';
-
-import {SAFE_AND_ENVELOPE} from './support/ledgerSeeds';
+import {openMenuAction} from './support/containerActions';
+import {downloadText} from './support/downloadActions';
+import {editNote, getEntries, launchHistory} from './support/historyActions';
+import {AFTER_RENT_TRANSFER, RENT_TRANSFER, SAFE_AND_ENVELOPE} from './support/ledgerSeeds';
 import {expect, test} from './support/test';
-
-const RENT_TRANSFER = {
-  type: 'transfer',
-  sourceName: 'Safe',
-  targetName: 'Envelope',
-  cash: {bill: {2000: 1}},
-  note: 'rent',
-};
-const AFTER_TRANSFER = {
-  ...SAFE_AND_ENVELOPE,
-  transactions: [...SAFE_AND_ENVELOPE.transactions, RENT_TRANSFER],
-};
-
-async function openHistory(app, seed = undefined) {
-  await app.launchWithLedger(seed);
-  await app.pressControl('tab', 'History');
-}
-
-function getEntries(page) {
-  return page.getByRole('button', {name: /, \d+:\d\d [AP]M$/});
-}
-
-async function downloadText(app, buttonName) {
-  const downloadPromise = app.page.waitForEvent('download');
-  await app.pressButton(buttonName);
-  return fs.readFileSync(await (await downloadPromise).path(), 'utf8');
-}
 
 test('acceptance 7: undoing a transfer restores the totals, strikes it through and moves Undo', async ({
   app,
   page,
 }) => {
-  await openHistory(app, AFTER_TRANSFER);
+  await launchHistory(app, AFTER_RENT_TRANSFER);
 
   await app.pressButton('Undo: rent');
   await app.pressButton('Undo');
@@ -43,7 +17,7 @@ test('acceptance 7: undoing a transfer restores the totals, strikes it through a
   await expect(page.getByRole('button', {name: /^Undo: /})).toHaveAccessibleName(
     'Undo: Cash added',
   );
-  await app.pressControl('tab', 'Containers');
+  await app.openTab('Containers');
   await expect(app.getButton('Safe, $61.00')).toBeVisible();
   await expect(app.getButton('Envelope, $0.00')).toBeVisible();
 });
@@ -59,7 +33,7 @@ test.describe('in Hong Kong on 29 April at 07:30', () => {
     });
     await page.clock.setSystemTime('2027-05-05T12:00:00+08:00');
 
-    await app.pressControl('tab', 'History');
+    await app.openTab('History');
     await app.pressButton('Date: Any date');
     await app.pressControl('radio', 'Last 7 days');
 
@@ -69,23 +43,18 @@ test.describe('in Hong Kong on 29 April at 07:30', () => {
   });
 });
 
-test('an edited note is found by a search without its accents', async ({app, page}) => {
-  await openHistory(app, AFTER_TRANSFER);
-  await app.pressButton(/^rent,/);
-  await app.pressButton('Edit note');
-  await app.fillField('Note', 'Café Olé');
-  await app.pressButton('Save');
-  await app.getButton('Edit note').waitFor();
-  await app.pressButton('Back');
+test('an edited note is found by a search without its accents', async ({app}) => {
+  await launchHistory(app, AFTER_RENT_TRANSFER);
+  await editNote(app, 'rent', 'Café Olé');
 
   await app.pressButton('Search');
   await app.fillField('Search notes and amounts', 'CAFE');
 
-  await expect(getEntries(page)).toHaveText([/Café Olé/]);
+  await expect(getEntries(app)).toHaveText([/Café Olé/]);
 });
 
 test('a filter answers what was taken today', async ({app}) => {
-  await openHistory(app);
+  await launchHistory(app);
 
   await app.pressButton('Container: All containers');
   await app.pressControl('radio', 'Groceries');
@@ -98,28 +67,26 @@ test('a filter answers what was taken today', async ({app}) => {
 });
 
 test('a container’s history exports as CSV from its own side', async ({app}) => {
-  await app.launchWithLedger(AFTER_TRANSFER);
-  await app.openContainer('Safe');
+  await app.launchWithLedger(AFTER_RENT_TRANSFER);
+  await app.pressRow('Safe');
   await app.pressButton('History');
   await app.pressButton('Export as CSV');
 
-  const text = await downloadText(app, 'Share file');
+  const text = await downloadText(app, 'Share');
 
   expect(text).toContain('Transfer,Safe,Envelope,-20.00,-20.00,USD,rent,$20 bills × 1');
 });
 
 test('a container’s count sheet is shared as text', async ({app}) => {
   await app.launchWithLedger(SAFE_AND_ENVELOPE);
-  await app.openContainer('Safe');
-  await app.pressButton('More');
-  await app.pressButton(/^Share count sheet,/);
+  await openMenuAction(app, 'Safe', 'share');
 
   expect(await downloadText(app, 'Share as text')).toContain('$20 × 3 = $60.00');
 });
 
 test('a transaction’s count sheet is shared as text', async ({app}) => {
-  await openHistory(app, AFTER_TRANSFER);
-  await app.pressButton(/^rent,/);
+  await launchHistory(app, AFTER_RENT_TRANSFER);
+  await app.pressRow('rent');
   await app.pressButton('Share count sheet');
 
   expect(await downloadText(app, 'Share as text')).toContain(
@@ -128,15 +95,15 @@ test('a transaction’s count sheet is shared as text', async ({app}) => {
 });
 
 test('Repeat saves the same transfer again', async ({app}) => {
-  await openHistory(app, AFTER_TRANSFER);
-  await app.pressButton(/^rent,/);
+  await launchHistory(app, AFTER_RENT_TRANSFER);
+  await app.pressRow('rent');
 
   await app.pressButton('Repeat');
   await app.pressButton('Save');
   await app.pressButton('Back');
 
-  await expect(getEntries(app.page).filter({hasText: 'rent'})).toHaveCount(2);
-  await app.pressControl('tab', 'Containers');
+  await expect(getEntries(app).filter({hasText: 'rent'})).toHaveCount(2);
+  await app.openTab('Containers');
   await expect(app.getButton('Envelope, $40.00')).toBeVisible();
 });
 
@@ -148,17 +115,17 @@ test('Reverse corrects an old payment with change, and keeps later entries', asy
     returnedCash: {bill: {500: 1}},
     note: 'Bakery',
   };
-  await openHistory(app, {
+  await launchHistory(app, {
     ...SAFE_AND_ENVELOPE,
     transactions: [...SAFE_AND_ENVELOPE.transactions, payment, RENT_TRANSFER],
   });
-  await app.pressButton(/^Bakery,/);
+  await app.pressRow('Bakery');
 
   await app.pressButton('Reverse');
   await app.pressButton('Save');
   await app.pressButton('Back');
 
   await expect(app.getButton(/^Reversal: Bakery, \+\$15\.00,/)).toBeVisible();
-  await app.pressControl('tab', 'Containers');
+  await app.openTab('Containers');
   await expect(app.getButton('Safe, $41.00')).toBeVisible();
 });

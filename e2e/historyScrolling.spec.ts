@@ -1,3 +1,4 @@
+import {editNote, launchHistory} from './support/historyActions';
 import {expect, test} from './support/test';
 
 const SALE_COUNT = 270;
@@ -18,47 +19,51 @@ async function scrollToEntry(app, title, deltaY) {
     await app.page.mouse.wheel(0, deltaY);
     await expect(app.getText(title)).toBeInViewport({timeout: 250});
   }).toPass({intervals: [0], timeout: 60_000});
+  await app.waitUntilStable();
 }
 
-test('a history of more pages than are kept scrolls to both ends', async ({app, page}) => {
+test.describe('at the oldest entry of a history with more pages than are kept', () => {
   test.slow();
-  await app.launchWithLedger(LONG_LEDGER);
-  await app.pressControl('tab', 'History');
 
-  await test.step('the oldest entry is reached with few rows mounted', async () => {
+  test.beforeEach(async ({app}) => {
+    await launchHistory(app, LONG_LEDGER);
     await scrollToEntry(app, 'Sale 1', 1000);
-    expect(await page.getByText(/^Sale \d+$/).count()).toBeLessThan(40);
   });
 
-  await test.step('the position survives editing a note', async () => {
-    await app.pressButton(/^Sale 1,/);
-    await app.pressButton('Edit note');
-    await app.fillField('Note', 'First sale');
-    await app.pressButton('Save');
-    await app.getButton('Edit note').waitFor();
-    await app.pressButton('Back');
-    await expect(app.getButton(/^First sale,/)).toBeInViewport();
+  test('fewer than 40 rows are mounted', async ({page}) => {
+    await expect.poll(() => page.getByText(/^Sale \d+$/).count()).toBeLessThan(40);
   });
 
-  await test.step('the position survives a visit to another tab', async () => {
-    await app.pressControl('tab', 'Containers');
-    await app.pressControl('tab', 'History');
-    await expect(app.getButton(/^First sale,/)).toBeInViewport();
-  });
-
-  await test.step('the evicted pages load again on the way up', async () => {
+  test('scrolling up reloads the evicted pages', async ({app}) => {
     await scrollToEntry(app, `Sale ${SALE_COUNT}`, -1000);
+
+    await expect(app.getRow(`Sale ${SALE_COUNT}`)).toBeInViewport();
+  });
+
+  test('editing a note keeps the scroll position', async ({app}) => {
+    await editNote(app, 'Sale 1', 'First sale');
+
+    await expect(app.getRow('First sale')).toBeInViewport();
+  });
+
+  test('opening another tab keeps the scroll position', async ({app}) => {
+    await app.openTab('Containers');
+    await app.openTab('History');
+
+    await expect(app.getRow('Sale 1')).toBeInViewport();
   });
 });
 
 test('Back from an entry returns to the same position', async ({app}) => {
-  await app.launchWithLedger();
-  await app.pressControl('tab', 'History');
+  await launchHistory(app);
   await app.getText('Bakery').hover();
   await app.page.mouse.wheel(0, 1000);
+  await expect(app.getText('Bakery')).not.toBeInViewport();
+  await app.waitUntilStable();
   const marketEntries = app.page.getByRole('button', {name: /^Farmers’ market,/});
   const entry = app.getButton(await marketEntries.first().getAttribute('aria-label'));
   await entry.hover();
+  await app.waitUntilStable();
   const expectedBounds = await entry.boundingBox();
 
   await entry.click();
@@ -69,8 +74,7 @@ test('Back from an entry returns to the same position', async ({app}) => {
 });
 
 test('a list that was scrolled down shows a new entry after Save', async ({app}) => {
-  await app.launchWithLedger();
-  await app.pressControl('tab', 'History');
+  await launchHistory(app);
   await scrollToEntry(app, 'Opening count', 1000);
 
   await app.pressButton('Count cash');

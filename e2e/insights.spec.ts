@@ -1,3 +1,9 @@
+import {
+  getSliceTooltip,
+  launchInsights,
+  pressFirstSlice,
+  waitForBalanceLine,
+} from './support/insightsActions';
 import {SAFE_AND_ENVELOPE} from './support/ledgerSeeds';
 import {expect, test} from './support/test';
 
@@ -13,14 +19,21 @@ const LEDGER = {
 };
 
 test.beforeEach(async ({app}) => {
-  await app.launchWithLedger(LEDGER);
-  await app.pressControl('tab', 'Insights');
+  await launchInsights(app, LEDGER);
+  await waitForBalanceLine(app);
+  await app.waitUntilStable();
 });
 
-test('shows the total, the flows and the share of each container', async ({app}) => {
+test('shows the total of all containers', async ({app}) => {
   await expect(app.getControl('group', 'Cash on hand')).toContainText('$41.00');
+});
+
+test('shows the flows without transfers and undone entries', async ({app}) => {
   await expect(app.getControl('group', 'In, $61.00')).toBeVisible();
   await expect(app.getControl('group', 'Out, $20.00')).toBeVisible();
+});
+
+test('shows the share of a container', async ({app}) => {
   await expect(app.getControl('group', 'Safe, $21.00, 51%')).toBeVisible();
 });
 
@@ -42,9 +55,7 @@ test('hides the touched values on a press outside the chart', async ({app}) => {
 });
 
 test('shows the amount of a touched slice', async ({app}) => {
-  const card = app.getControl('group', 'Where it is');
+  await pressFirstSlice(app);
 
-  await card.locator('svg').click({force: true, position: {x: 95, y: 53}});
-
-  await expect(card).toContainText('$21.00');
+  await expect(getSliceTooltip(app, 'Safe')).toContainText('$21.00');
 });

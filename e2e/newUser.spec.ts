@@ -1,18 +1,7 @@
-import fs from 'node:fs';
-
+import {createContainer, openMenuAction} from './support/containerActions';
 import {enterAmount, fillQuantities, getFooter} from './support/countActions';
+import {downloadText} from './support/downloadActions';
 import {expect, test} from './support/test';
-
-/** Ends on the new container's detail screen. */
-async function createContainer(app, name, currencyCode) {
-  await app.pressButton(/^(Create|New container)$/);
-  await app.fillField('Name', name);
-  await app.pressButton(/^Currency,/);
-  await app.fillField('Search by name or code', currencyCode);
-  await app.pressControl('radio', new RegExp(currencyCode));
-  await app.pressButton('Create');
-  await app.getText('Count your cash to begin').waitFor();
-}
 
 async function launchWithTillAndSafe(app, currencyCode) {
   await app.launch();
@@ -22,26 +11,40 @@ async function launchWithTillAndSafe(app, currencyCode) {
 }
 
 const CURRENCY_CASES = [
-  {currencyCode: 'USD', bill: '$20', coin: '25¢', total: '$60.25', moved: '$20.00', left: '$40.25'},
+  {
+    currencyCode: 'USD',
+    bill: '$20',
+    coin: '25¢',
+    totalText: '$60.25',
+    transferredText: '$20.00',
+    remainingText: '$40.25',
+  },
   {
     currencyCode: 'JPY',
     bill: '¥10,000',
     coin: '¥5',
-    total: '¥30,005',
-    moved: '¥10,000',
-    left: '¥20,005',
+    totalText: '¥30,005',
+    transferredText: '¥10,000',
+    remainingText: '¥20,005',
   },
   {
     currencyCode: 'KWD',
     bill: '0.250',
     coin: '0.005',
-    total: 'KWD 0.755',
-    moved: 'KWD 0.250',
-    left: 'KWD 0.505',
+    totalText: 'KWD 0.755',
+    transferredText: 'KWD 0.250',
+    remainingText: 'KWD 0.505',
   },
 ];
 
-for (const {currencyCode, bill, coin, total, moved, left} of CURRENCY_CASES) {
+for (const {
+  currencyCode,
+  bill,
+  coin,
+  totalText,
+  transferredText,
+  remainingText,
+} of CURRENCY_CASES) {
   test(`a new user counts, moves and undoes ${currencyCode}`, async ({app}) => {
     await launchWithTillAndSafe(app, currencyCode);
 
@@ -49,7 +52,7 @@ for (const {currencyCode, bill, coin, total, moved, left} of CURRENCY_CASES) {
       await app.pressButton('Add');
       await fillQuantities(app, {[`${bill} bills`]: 3, [`${coin} coins`]: 1});
       await app.pressButton('Save');
-      await expect(app.getText(`Added ${total} to Till`)).toBeVisible();
+      await expect(app.getText(`Added ${totalText} to Till`)).toBeVisible();
     });
 
     await test.step('move', async () => {
@@ -57,21 +60,21 @@ for (const {currencyCode, bill, coin, total, moved, left} of CURRENCY_CASES) {
       await app.pressButton(`Increase ${bill} bills`);
       await app.pressButton('Save');
       await app.pressButton('Back');
-      await expect(app.getButton(`Till, ${left}`)).toBeVisible();
-      await expect(app.getButton(`Safe, ${moved}`)).toBeVisible();
+      await expect(app.getButton(`Till, ${remainingText}`)).toBeVisible();
+      await expect(app.getButton(`Safe, ${transferredText}`)).toBeVisible();
     });
 
     await test.step('undo', async () => {
-      await app.pressControl('tab', 'History');
+      await app.openTab('History');
       await app.pressButton('Undo: Transfer');
       await app.pressButton('Undo');
-      await app.pressControl('tab', 'Containers');
-      await expect(app.getButton(`Till, ${total}`)).toBeVisible();
+      await app.openTab('Containers');
+      await expect(app.getButton(`Till, ${totalText}`)).toBeVisible();
     });
   });
 }
 
-test('a new user runs a market day', async ({app, page}) => {
+test('a new user runs a market day', async ({app}) => {
   await launchWithTillAndSafe(app, 'USD');
 
   await test.step('open with a float', async () => {
@@ -113,13 +116,7 @@ test('a new user runs a market day', async ({app, page}) => {
   });
 
   await test.step('share the sheet', async () => {
-    await app.openContainer('Till');
-    await app.pressButton('More');
-    await app.pressButton(/^Share count sheet,/);
-    const [download] = await Promise.all([
-      page.waitForEvent('download'),
-      app.pressButton('Share as text'),
-    ]);
-    expect(fs.readFileSync(await download.path(), 'utf8')).toContain('$150.00');
+    await openMenuAction(app, 'Till', 'share');
+    expect(await downloadText(app, 'Share as text')).toContain('$150.00');
   });
 });

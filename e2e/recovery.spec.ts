@@ -1,4 +1,5 @@
-import {PIN_LOCKED_LEDGER} from './support/lockHelpers';
+import {chooseFile, SAMPLE_BACKUP_PATH, submitPassphrase} from './support/backupActions';
+import {PIN_LOCKED_LEDGER} from './support/lockActions';
 import {expect, test} from './support/test';
 
 test.describe('after the database key is lost', () => {
@@ -11,11 +12,8 @@ test.describe('after the database key is lost', () => {
 
   test('an imported backup opens, also after a restart', async ({app}) => {
     await app.pressButton('Import backup');
-    const fileChooserPromise = app.page.waitForEvent('filechooser');
-    await app.pressButton('Choose file');
-    await (await fileChooserPromise).setFiles('test/fixtures/sample-backup.json');
-    await app.fillField('Passphrase', 'sample passphrase');
-    await app.pressButton('Open backup');
+    await chooseFile(app, SAMPLE_BACKUP_PATH);
+    await submitPassphrase(app);
     await app.pressButton('Replace my records');
 
     await expect(app.getText('Backup imported')).toBeVisible();

@@ -1,9 +1,10 @@
+import {addDenomination, removeDenomination} from './support/denominationActions';
 import {SAFE_AND_ENVELOPE} from './support/ledgerSeeds';
 import {expect, test} from './support/test';
 
 test.beforeEach(async ({app}) => {
   await app.launchWithLedger(SAFE_AND_ENVELOPE);
-  await app.pressControl('tab', 'Settings');
+  await app.openTab('Settings');
 });
 
 test('keeps a denomination hidden across a restart', async ({app}) => {
@@ -12,22 +13,25 @@ test('keeps a denomination hidden across a restart', async ({app}) => {
   await expect(app.getControl('switch', 'Show $50 bills')).not.toBeChecked();
 
   await app.launch();
-  await app.pressControl('tab', 'Settings');
+  await app.openTab('Settings');
   await app.pressButton('Denominations');
 
   await expect(app.getControl('switch', 'Show $50 bills')).not.toBeChecked();
 });
 
-test('adds and removes a custom coin', async ({app}) => {
+test('adds a custom coin', async ({app}) => {
   await app.pressButton('Denominations');
-  await app.pressButton('Add denomination');
-  await app.pressControl('radio', 'Coin');
-  await app.fillField('Value', '2.50');
-  await app.pressButton('Add value');
-  await expect(app.getControl('switch', 'Show $2.50 coins')).toBeChecked();
 
-  await app.pressButton('Remove $2.50 coins');
-  await app.pressButton('Remove');
+  await addDenomination(app, 'coin', '2.50');
+
+  await expect(app.getControl('switch', 'Show $2.50 coins')).toBeChecked();
+});
+
+test('removes a custom coin', async ({app}) => {
+  await app.pressButton('Denominations');
+  await addDenomination(app, 'coin', '2.50');
+
+  await removeDenomination(app, '$2.50 coins');
 
   await expect(app.getText('$2.50')).toBeHidden();
 });

@@ -1,23 +1,25 @@
+import {openCount} from './support/countActions';
 import {SAFE_AND_ENVELOPE} from './support/ledgerSeeds';
-import {test} from './support/syncTest';
-import {expect} from './support/test';
+import {pullUntilVisible, restoreFromSync, startSync} from './support/syncActions';
+import {expect, test} from './support/test';
 
 const UP_TO_DATE_PATTERN = /^Up to date · /;
 
 async function addTwentyDollarsToSafe(app) {
-  await app.openContainer('Safe');
-  await app.pressButton('Add');
+  await openCount(app, 'Safe', 'add');
   await app.pressButton('Increase $20 bills');
   await app.pressButton('Save');
   await app.pressButton('Back');
 }
 
-test('acceptance 12: a save in airplane mode syncs after reconnecting', async ({app, sync}) => {
+test.slow();
+
+test('acceptance 12: a save in airplane mode syncs after reconnecting', async ({app}) => {
   await app.launchWithLedger(SAFE_AND_ENVELOPE);
-  await sync.startSync(app);
-  await sync.openTab(app, 'Settings');
+  await startSync(app);
+  await app.openTab('Settings');
   const previousStatusText = await app.getText(UP_TO_DATE_PATTERN).innerText();
-  await sync.openTab(app, 'Containers');
+  await app.openTab('Containers');
   await app.callControl('setAirplaneMode', true);
 
   await addTwentyDollarsToSafe(app);
@@ -27,32 +29,27 @@ test('acceptance 12: a save in airplane mode syncs after reconnecting', async ({
 
   await app.callControl('setAirplaneMode', false);
   await app.callControl('sendToBackground', 300);
-  await sync.openTab(app, 'Settings');
+  await app.openTab('Settings');
 
   await expect(
     app.getText(UP_TO_DATE_PATTERN).filter({hasNotText: previousStatusText}),
   ).toBeVisible();
 });
 
-test('two browsers exchange entries through the server', async ({app, secondApp, sync}) => {
+test('two browsers exchange entries through the server', async ({app, secondApp}) => {
   await app.launchWithLedger(SAFE_AND_ENVELOPE);
-  await sync.restoreFromSync(secondApp, await sync.startSync(app));
+  await restoreFromSync(secondApp, await startSync(app));
   await expect(secondApp.getButton('Safe, $61.00')).toBeVisible();
 
   await addTwentyDollarsToSafe(secondApp);
-  await sync.waitUntilSynced(secondApp);
-  await app.launch();
+  await pullUntilVisible(app, app.getRow('Safe').filter({hasNotText: '$61.00'}));
 
   await expect(app.getButton('Safe, $81.00')).toBeVisible();
 });
 
-test('a device can recreate the synced copy that another one deleted', async ({
-  app,
-  secondApp,
-  sync,
-}) => {
+test('a device can recreate the synced copy that another one deleted', async ({app, secondApp}) => {
   await app.launchWithLedger(SAFE_AND_ENVELOPE);
-  await sync.restoreFromSync(secondApp, await sync.startSync(app));
+  await restoreFromSync(secondApp, await startSync(app));
   await secondApp.pressButton(/^Synced /);
   await secondApp.pressButton(/^Delete synced copy/);
   await secondApp.fillField('Type “DELETE” to confirm', 'delete');

@@ -1,4 +1,12 @@
+import {
+  getSliceTooltip,
+  launchInsights,
+  pressFirstSlice,
+  selectPeriod,
+  waitForBalanceLine,
+} from '../support/insightsActions';
 import {LONGEST_VALUES} from '../support/ledgerSeeds';
+import {QUERY_STATES} from '../support/queryStates';
 import {test} from '../support/test';
 
 const ENVELOPE_NAMES = Array.from({length: 20}, (_, index) => `Envelope ${index + 1}`);
@@ -30,70 +38,62 @@ const EMPTIED_LAST_YEAR = {
 };
 
 test('insights', async ({app, t, page, captureScreen}) => {
-  await app.launchWithLedger();
-  await app.pressControl('tab', t('common.tabs.Insights'));
+  await launchInsights(app);
+  await waitForBalanceLine(app);
   await captureScreen('insights');
   await page.getByRole('slider').first().click();
   await captureScreen('insights-balance-selected');
-  const sharesCard = app.getControl('group', t('insights.shares.title'));
-  await sharesCard.locator('svg').click({force: true, position: {x: 95, y: 53}});
-  await captureScreen('insights-slice-selected');
-  await app.pressControl('radio', t('insights.periods.year'));
+  await pressFirstSlice(app);
+  await captureScreen('insights-slice-selected', {subject: getSliceTooltip(app, 'Home safe')});
+  await selectPeriod(app, 'year');
   await page
     .getByRole('slider')
     .last()
     .click({position: {x: 220, y: 40}});
   await captureScreen('insights-year-selected');
-  await app.pressControl('radio', t('insights.periods.month'));
+  await selectPeriod(app, 'month');
   await captureScreen('insights-month');
   await app.pressButton(`${t('common.currencyPicker.title')}, USD`);
   await captureScreen('insights-currency');
 });
 
 test('insights over ten years and 20 containers', async ({app, t, captureScreen}) => {
-  await app.launchWithLedger(TEN_YEARS_OF_20_CONTAINERS);
-  await app.pressControl('tab', t('common.tabs.Insights'));
-  await app.pressControl('radio', t('insights.periods.all'));
+  await launchInsights(app, TEN_YEARS_OF_20_CONTAINERS);
+  await selectPeriod(app, 'all');
   await captureScreen('insights-ten-years');
-  await app.getText(t('insights.shares.others', {count: 15})).scrollIntoViewIfNeeded();
-  await captureScreen('insights-many-containers');
+  await captureScreen('insights-many-containers', {
+    subject: app.getText(t('insights.shares.others', {count: 15})),
+  });
   await app.pressButton(t('insights.shares.showAll'));
   await captureScreen('insights-all-containers');
 });
 
-test('insights with the longest names and amounts', async ({app, t, captureScreen}) => {
-  await app.launchWithLedger(LONGEST_VALUES);
-  await app.pressControl('tab', t('common.tabs.Insights'));
-  await app.pressControl('radio', t('insights.periods.all'));
+test('insights with the longest names and amounts', async ({app, captureScreen}) => {
+  await launchInsights(app, LONGEST_VALUES);
+  await selectPeriod(app, 'all');
   await captureScreen('insights-longest');
 });
 
-test('insights while amounts are hidden', async ({app, t, captureScreen}) => {
-  await app.launchWithLedger({...LONGEST_VALUES, settings: {areAmountsHidden: true}});
-  await app.pressControl('tab', t('common.tabs.Insights'));
+test('insights while amounts are hidden', async ({app, captureScreen}) => {
+  await launchInsights(app, {...LONGEST_VALUES, settings: {areAmountsHidden: true}});
   await captureScreen('insights-hidden');
 });
 
-test('insights without data', async ({app, t, captureScreen}) => {
+test('insights without data', async ({app, captureScreen}) => {
   await app.launch();
-  await app.pressControl('tab', t('common.tabs.Insights'));
+  await app.openTab('Insights');
   await captureScreen('insights-empty');
-  await app.launchWithLedger(EMPTIED_LAST_YEAR);
-  await app.pressControl('tab', t('common.tabs.Insights'));
+  await launchInsights(app, EMPTIED_LAST_YEAR);
   await captureScreen('insights-empty-period');
-  await app.pressControl('radio', t('insights.periods.all'));
+  await selectPeriod(app, 'all');
   await captureScreen('insights-quarters');
 });
 
-for (const [state, controlName] of [
-  ['loading', 'suspendStatements'],
-  ['error', 'failStatements'],
-]) {
-  test(`insights in the ${state} state`, async ({app, t, captureScreen}) => {
+for (const {state, controlName, isBusy} of QUERY_STATES) {
+  test(`insights in the ${state} state`, async ({app, captureScreen}) => {
     await app.launchWithLedger(EMPTIED_LAST_YEAR);
-    await app.getText('Safe').waitFor();
     await app.callControl(controlName, 'flowJson');
-    await app.pressControl('tab', t('common.tabs.Insights'));
-    await captureScreen(`insights-${state}`);
+    await app.openTab('Insights');
+    await captureScreen(`insights-${state}`, {isBusy});
   });
 }

@@ -7,7 +7,8 @@ import {
   submitWrongPins,
   typePin,
   WRONG_PIN,
-} from '../support/lockHelpers';
+} from '../support/lockActions';
+import {DISK_FULL_MESSAGE} from '../support/queryStates';
 import {test} from '../support/test';
 
 test('PIN lock', async ({app, t, captureScreen}) => {
@@ -18,16 +19,16 @@ test('PIN lock', async ({app, t, captureScreen}) => {
   await app.pressButton(t('common.continue'));
   await app.getText(t('errors.wrongPin')).waitFor();
   await captureScreen('lock-pin-wrong');
-  await submitWrongPins(app, t, 4);
+  await submitWrongPins(app, 4);
   await captureScreen('lock-pin-lockout');
-  await app.pressButton(t('lock.erase.forgotPin.open'));
+  await app.pressButton(t('recovery.erase.forgotPin.open'));
   await captureScreen('lock-pin-forgot');
 });
 
-test('PIN lock on a full disk', async ({app, t, captureScreen}) => {
+test('PIN lock on a full disk', async ({app, captureScreen}) => {
   await app.launchWithLedger(PIN_LOCKED_LEDGER);
-  await app.callControl('failStatements', 'COMMIT', 'database or disk is full');
-  await submitPin(app, t, PIN);
+  await app.callControl('failStatements', 'COMMIT', DISK_FULL_MESSAGE);
+  await submitPin(app, PIN);
   await captureScreen('lock-pin-full-disk');
 });
 
@@ -38,6 +39,7 @@ test('biometric lock', async ({app, t, captureScreen}) => {
     passcodeResult: 'passcodeNotSet',
   });
   await app.launch();
+  await app.getText(t('lock.biometric.failed')).waitFor();
   await captureScreen('lock-biometric-failed');
   await app.pressButton(t('lock.biometric.usePasscode'));
   await captureScreen('lock-biometric-passcode-removed');
@@ -45,43 +47,35 @@ test('biometric lock', async ({app, t, captureScreen}) => {
 
 test('setting a lock', async ({app, t, captureScreen}) => {
   await app.launchWithLedger(SAFE_AND_ENVELOPE);
-  await app.pressControl('tab', t('common.tabs.Settings'));
-  await app.pressButton(new RegExp(`^${t('lock.lockMode')},`));
+  await app.openTab('Settings');
+  await app.pressRow(t('lock.lockMode'));
   await captureScreen('lock-mode');
   await app.callControl('configureAuthenticator', {availability: 'notEnrolled'});
   await app.pressControl('radio', /^PIN,/);
   await captureScreen('lock-new-pin');
-  await submitPin(app, t, PIN);
+  await submitPin(app, PIN);
   await captureScreen('lock-new-pin-confirm');
-  await submitPin(app, t, WRONG_PIN);
+  await submitPin(app, WRONG_PIN);
   await captureScreen('lock-new-pin-mismatch');
-  await submitPin(app, t, PIN);
-  await submitPin(app, t, PIN);
+  await submitPin(app, PIN);
+  await submitPin(app, PIN);
+  await app.getText(t('lock.availability.title')).waitFor();
   await captureScreen('lock-mode-biometrics-unavailable');
+  await app.pressRow(t('lock.modes.none.name'), 'radio');
+  await app.getText(t('lock.modes.pin.saved')).waitFor({state: 'hidden'});
+  await captureScreen('lock-current-pin');
 });
 
-test('unreadable records', async ({app, t, captureScreen}) => {
-  await app.launchWithLedger(SAFE_AND_ENVELOPE);
-  await app.callControl('loseDatabaseKey');
+test('setting and leaving the biometric lock', async ({app, t, captureScreen}) => {
   await app.launch();
-  await captureScreen('recovery');
-  await app.pressButton(t('common.retry'));
-  await captureScreen('recovery-retry-failed');
-  await app.pressButton(t('lock.erase.startOver.open'));
-  await captureScreen('recovery-start-over');
-});
-
-test('database from a newer version', async ({app, captureScreen}) => {
-  await app.launchWithLedger(SAFE_AND_ENVELOPE);
-  await app.callControl('setSchemaVersion', 1000);
-  await app.launch();
-  await captureScreen('recovery-newer-database');
-});
-
-test('render error', async ({app, t, captureScreen}) => {
-  await app.launchWithLedger(SAFE_AND_ENVELOPE);
-  await app.callControl('failRendering');
-  await app.pressControl('tab', t('common.tabs.History'));
-  await app.getText(t('lock.crash.title')).waitFor();
-  await captureScreen('recovery-render-error');
+  await app.callControl('configureAuthenticator', {biometricResult: 'cancelled'});
+  await app.openTab('Settings');
+  await app.pressRow(t('lock.lockMode'));
+  await app.pressRow(t('lock.modes.biometric.name'), 'radio');
+  await captureScreen('lock-biometric-enable');
+  await app.pressButton(t('lock.biometric.usePasscode'));
+  await app.getText(t('lock.status.on.message')).waitFor();
+  await app.pressRow(t('lock.modes.none.name'), 'radio');
+  await app.getText(t('lock.modes.biometric.saved')).waitFor({state: 'hidden'});
+  await captureScreen('lock-biometric-confirm');
 });

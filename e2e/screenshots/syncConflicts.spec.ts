@@ -1,5 +1,18 @@
+import {
+  createContainer,
+  deleteContainer,
+  openEditForm,
+  selectCurrency,
+} from '../support/containerActions';
+import {increaseQuantity, openCount} from '../support/countActions';
+import {
+  addDenomination,
+  openDenominations,
+  removeDenomination,
+} from '../support/denominationActions';
 import {LONGEST_NAME, LONGEST_VALUES} from '../support/ledgerSeeds';
-import {test} from '../support/syncTest';
+import {pullUntilVisible, restoreFromSync, startSync} from '../support/syncActions';
+import {test} from '../support/test';
 
 const SEED = {
   containers: [
@@ -15,110 +28,77 @@ const SEED = {
   ],
 };
 
-async function openDenominations(app, t) {
-  await app.pressControl('tab', t('common.tabs.Settings'));
-  await app.pressButton(t('settings.denominations.title'));
+// Each of these functions starts and ends on Containers.
+
+async function editDenominations(app, applyEdit) {
+  await openDenominations(app);
+  await applyEdit();
+  await app.pressButton(app.t('common.back'));
+  await app.openTab('Containers');
 }
 
-/** Each action starts and ends on Containers. */
-function createLedgerActions(app, t) {
-  const goBack = () => app.pressButton(t('common.back'));
-
-  async function openEditForm(containerName) {
-    await app.openContainer(containerName);
-    await app.pressButton(t('common.edit'));
-  }
-
-  async function editDenominations(applyEdit) {
-    await openDenominations(app, t);
-    await applyEdit();
-    await goBack();
-    await app.pressControl('tab', t('common.tabs.Containers'));
-  }
-
-  return {
-    addCustomBill: valueText =>
-      editDenominations(async () => {
-        await app.pressButton(t('common.addDenomination.title'));
-        await app.fillField(t('common.addDenomination.value'), valueText);
-        await app.pressButton(t('common.addDenomination.submit'));
-      }),
-    removeCustomBill: value =>
-      editDenominations(async () => {
-        const denomination = t('common.denomination.bill', {value});
-        await app.pressButton(t('settings.denominations.remove.open', {denomination}));
-        await app.pressButton(t('settings.denominations.remove.confirm'));
-      }),
-    async saveOneBill(containerName, action, value) {
-      const denomination = t('common.denomination.bill', {value});
-      await app.openContainer(containerName);
-      await app.pressButton(t(`containers.actions.${action}`));
-      await app.pressButton(t('count.cell.increase', {denomination}));
-      await app.pressButton(t('common.save'));
-      await goBack();
-    },
-    async createContainer(containerName) {
-      await app.pressButton(t('containers.new'));
-      await app.fillField(t('containers.form.name'), containerName);
-      await app.pressButton(t('containers.create'));
-      await goBack();
-    },
-    async changeCurrency(containerName, currencyCode) {
-      await openEditForm(containerName);
-      await app.pressButton(new RegExp(`^${t('common.currencyPicker.title')},`));
-      await app.fillField(t('common.currencyPicker.search'), currencyCode);
-      await app.pressControl('radio', new RegExp(`, ${currencyCode}`));
-      await app.pressButton(t('common.save'));
-      await goBack();
-    },
-    async deleteContainer(containerName) {
-      const word = t('containers.delete.confirmationWord');
-      await openEditForm(containerName);
-      await app.pressButton(t('containers.delete.open'));
-      await app.fillField(t('common.typeToConfirm', {word}), word);
-      await app.pressButton(t('common.delete'));
-    },
-  };
+async function saveOneBill(app, containerName, action, denomination) {
+  await openCount(app, containerName, action);
+  await increaseQuantity(app, denomination);
+  await app.pressButton(app.t('common.save'));
+  await app.pressButton(app.t('common.back'));
 }
 
-test('conflicts', async ({app, secondApp, sync, t, captureScreen}) => {
-  const firstDevice = createLedgerActions(app, t);
-  const secondDevice = createLedgerActions(secondApp, t);
+async function createWallet(app) {
+  await createContainer(app, 'Wallet', 'USD');
+  await app.pressButton(app.t('common.back'));
+}
+
+async function changeCurrency(app, containerName, currencyCode) {
+  await openEditForm(app, containerName);
+  await selectCurrency(app, currencyCode);
+  await app.pressButton(app.t('common.save'));
+  await app.pressButton(app.t('common.back'));
+}
+
+test('conflicts', async ({app, secondApp, t, captureScreen}) => {
+  test.slow();
   await app.launchWithLedger(SEED);
-  await firstDevice.addCustomBill('500');
-  await sync.restoreFromSync(secondApp, await sync.startSync(app));
+  await editDenominations(app, () => addDenomination(app, 'bill', 500));
+  await restoreFromSync(secondApp, await startSync(app));
   await app.callControl('setAirplaneMode', true);
 
-  await firstDevice.createContainer('Wallet');
-  await firstDevice.saveOneBill('Safe', 'remove', '$20');
-  await firstDevice.saveOneBill('Envelope', 'add', '$20');
-  await firstDevice.saveOneBill('Wallet', 'add', '$500');
-  await firstDevice.saveOneBill('Till', 'recount', '$10');
-  await secondDevice.saveOneBill('Till', 'recount', '$50');
-  await secondDevice.removeCustomBill('$500');
-  await secondDevice.createContainer('Wallet');
-  await secondDevice.changeCurrency('Envelope', 'EUR');
-  await secondDevice.deleteContainer(LONGEST_NAME);
-  await secondDevice.saveOneBill('Envelope', 'add', '€50');
-  await secondDevice.saveOneBill('Safe', 'remove', '$20');
-  await sync.waitUntilSynced(secondApp);
+  await createWallet(app);
+  await saveOneBill(app, 'Safe', 'remove', app.describeBill(2000));
+  await saveOneBill(app, 'Envelope', 'add', app.describeBill(2000));
+  await saveOneBill(app, 'Wallet', 'add', app.describeBill(50000));
+  await saveOneBill(app, 'Till', 'recount', app.describeBill(1000));
+  await saveOneBill(secondApp, 'Till', 'recount', app.describeBill(5000));
+  await editDenominations(secondApp, () => removeDenomination(secondApp, app.describeBill(50000)));
+  await createWallet(secondApp);
+  await changeCurrency(secondApp, 'Envelope', 'EUR');
+  await deleteContainer(secondApp, LONGEST_NAME);
+  await saveOneBill(secondApp, 'Envelope', 'add', app.describeBill(5000, 'EUR'));
+  await saveOneBill(secondApp, 'Safe', 'remove', app.describeBill(2000));
 
   await app.launch();
+  // The shortfall results from the second device's last change.
+  await pullUntilVisible(app, app.getRow('Safe').filter({hasText: t('containers.needsRecount')}));
   await app.getText(t('sync.deleted.title', {count: 1})).waitFor();
   await captureScreen('sync-conflict-deleted');
   await app.pressButton(t('sync.deleted.dismiss'));
+  await app.getButton(t('sync.deleted.dismiss')).waitFor({state: 'hidden'});
   await captureScreen('sync-conflict-home');
-  await app.openContainer('Safe');
+  await app.pressRow('Safe');
   await captureScreen('sync-conflict-shortfall');
+  await app.pressButton(t('containers.actions.remove'));
+  await captureScreen('count-shortfall');
+  await app.pressButton(t('common.cancel'));
   await app.pressButton(t('common.back'));
-  await app.openContainer('Envelope');
+  await app.pressRow('Envelope');
   await captureScreen('sync-conflict-currency');
   await app.pressButton(t('common.back'));
-  await app.openContainer('Till');
+  await app.pressRow('Till');
   await app.pressButton(t('containers.actions.history'));
   await captureScreen('sync-conflict-recounts');
   await app.launch();
-  await openDenominations(app, t);
-  await app.getText(t('settings.denominations.customInUse')).scrollIntoViewIfNeeded();
-  await captureScreen('sync-conflict-denomination');
+  await openDenominations(app);
+  await captureScreen('sync-conflict-denomination', {
+    subject: app.getText(t('settings.denominations.customInUse')),
+  });
 });

@@ -1,29 +1,29 @@
 export const SAMPLE_BACKUP_PATH = 'test/fixtures/sample-backup.json';
-export const PASSPHRASE = 'sample passphrase';
+const PASSPHRASE = 'sample passphrase';
 
-export async function openExport(app, t) {
-  await app.pressControl('tab', t('common.tabs.Settings'));
-  await app.pressButton(new RegExp(`^${t('backup.export.title')},`));
+export async function openExport(app) {
+  await app.openTab('Settings');
+  await app.pressRow(app.t('backup.export.title'));
 }
 
-export async function submitNewPassphrase(app, t, passphrase = PASSPHRASE) {
-  await app.fillField(t('backup.passphrase'), passphrase);
-  await app.fillField(t('backup.export.confirmation'), PASSPHRASE);
-  await app.pressButton(t('backup.export.create'));
+export async function submitNewPassphrase(app, passphrase = PASSPHRASE, confirmation = passphrase) {
+  await app.fillField(app.t('backup.passphrase'), passphrase);
+  await app.fillField(app.t('backup.export.confirmation'), confirmation);
+  await app.pressButton(app.t('backup.export.create'));
 }
 
-export async function openImport(app, t) {
-  await app.pressControl('tab', t('common.tabs.Settings'));
-  await app.pressButton(t('backup.import.title'));
+export async function openImport(app) {
+  await app.openTab('Settings');
+  await app.pressButton(app.t('backup.import.title'));
 }
 
-export async function chooseFile(app, t, filePath) {
+export async function chooseFile(app, filePath) {
   const fileChooserPromise = app.page.waitForEvent('filechooser');
-  await app.pressButton(t('backup.import.choose'));
+  await app.pressButton(app.t('backup.import.choose'));
   await (await fileChooserPromise).setFiles(filePath);
 }
 
-export async function submitPassphrase(app, t, passphrase = PASSPHRASE) {
-  await app.fillField(t('backup.passphrase'), passphrase);
-  await app.pressButton(t('backup.import.open'));
+export async function submitPassphrase(app, passphrase = PASSPHRASE) {
+  await app.fillField(app.t('backup.passphrase'), passphrase);
+  await app.pressButton(app.t('backup.import.open'));
 }

@@ -1,36 +1,75 @@
 import {SAFE_AND_ENVELOPE} from './ledgerSeeds';
 
-/** Launches the app and presses a button on the detail screen of "Safe". */
-export async function openCount(app, actionLabel, seed = SAFE_AND_ENVELOPE) {
+/** `action` is a key of `containers.actions`, such as "add". */
+export async function openCount(app, containerName, action) {
+  await app.pressRow(containerName);
+  await app.pressButton(app.t(`containers.actions.${action}`));
+  await app.getButton(app.t('common.cancel')).waitFor();
+  await app.waitUntilIdle();
+}
+
+/** Launches the app and opens a count of "Safe". */
+export async function launchCount(app, action, seed = SAFE_AND_ENVELOPE) {
   await app.launchWithLedger(seed);
-  await app.openContainer('Safe');
-  await app.pressButton(actionLabel);
+  await openCount(app, 'Safe', action);
+}
+
+/** `denomination` is a label such as "$20 bills". */
+export function increaseQuantity(app, denomination) {
+  return app.pressButton(app.t('count.cell.increase', {denomination}));
+}
+
+export function fillQuantity(app, denomination, quantity) {
+  return app.fillField(app.t('count.cell.quantity', {denomination}), quantity);
+}
+
+export async function closeKeyboard(app) {
+  await app.pressButton(app.t('common.done'));
+  await app.getButton(app.t('common.done')).waitFor({state: 'hidden'});
 }
 
 /** Types quantities by denomination label, such as `{'$20 bills': 3}`, and closes the keyboard. */
 export async function fillQuantities(app, quantitiesByLabel) {
-  for (const [label, quantity] of Object.entries(quantitiesByLabel)) {
-    await app.fillField(`${label}, quantity`, String(quantity));
+  for (const [denomination, quantity] of Object.entries(quantitiesByLabel)) {
+    await fillQuantity(app, denomination, quantity);
   }
-  await app.pressButton('Done');
+  await closeKeyboard(app);
 }
 
+/** Leaves the keyboard open. */
 export async function fillNote(app, note) {
-  await app.pressButton('Add a note');
-  await app.fillField('Note', note);
-  await app.pressButton('Done');
+  await app.pressButton(app.t('common.note.add'));
+  await app.fillField(app.t('common.note.label'), note);
+}
+
+/** Leaves the picker open. `dateTime` has the form 2020-03-14T09:30. */
+export async function fillDate(app, dateTime) {
+  await app.pressButton(new RegExp(`^${app.t('count.date.title')}:`));
+  await app.fillField(app.t('count.date.title'), dateTime);
+}
+
+export function openAmountSheet(app) {
+  return app.pressButton(new RegExp(`${app.t('count.amount.title')}$`));
+}
+
+export async function submitAmount(app, amount) {
+  await app.fillField(app.t('count.amount.label'), amount);
+  await app.pressButton(app.t('count.amount.submit'));
 }
 
 /** `modeLabel` selects a segment of the sheet, such as "Leave behind". */
-export async function enterAmount(app, text, modeLabel = undefined) {
-  await app.pressButton(/Enter amount$/);
+export async function enterAmount(app, amount, modeLabel = undefined) {
+  await openAmountSheet(app);
   if (modeLabel) {
     await app.pressControl('radio', modeLabel);
   }
-  await app.fillField('Amount', text);
-  await app.pressButton('Choose bills and coins');
+  await submitAmount(app, amount);
+}
+
+export function openChange(app) {
+  return app.pressButton(app.t('count.change.open'));
 }
 
 export function getFooter(app) {
-  return app.getControl('group', 'Running amount');
+  return app.getControl('group', app.t('count.footer.title'));
 }

@@ -4,6 +4,20 @@ export const SAFE_AND_ENVELOPE = {
   transactions: [{type: 'add', targetName: 'Safe', cash: {bill: {2000: 3}, coin: {25: 4}}}],
 };
 
+export const RENT_TRANSFER = {
+  type: 'transfer',
+  sourceName: 'Safe',
+  targetName: 'Envelope',
+  cash: {bill: {2000: 1}},
+  note: 'rent',
+};
+
+/** "Safe" holds $41 and "Envelope" holds $20. */
+export const AFTER_RENT_TRANSFER = {
+  ...SAFE_AND_ENVELOPE,
+  transactions: [...SAFE_AND_ENVELOPE.transactions, RENT_TRANSFER],
+};
+
 export const LONGEST_NAME = 'Wedding money from Grandmother Nguyễn Hà';
 export const SECOND_LONG_NAME = 'Emergency envelope behind the bookshelf';
 

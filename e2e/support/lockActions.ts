@@ -1,5 +1,4 @@
 import {SAFE_AND_ENVELOPE} from './ledgerSeeds';
-import {expect} from './test';
 
 export const PIN = '2468';
 export const WRONG_PIN = '1357';
@@ -13,14 +12,14 @@ export async function typePin(app, pin) {
   }
 }
 
-export async function submitPin(app, t, pin) {
+export async function submitPin(app, pin) {
   await typePin(app, pin);
-  await app.pressButton(t('common.continue'));
-  await expect(app.page.locator('[aria-busy=true]')).toHaveCount(0);
+  await app.pressButton(app.t('common.continue'));
+  await app.waitUntilIdle();
 }
 
-export async function submitWrongPins(app, t, attemptCount) {
+export async function submitWrongPins(app, attemptCount) {
   for (let attempt = 0; attempt < attemptCount; attempt += 1) {
-    await submitPin(app, t, WRONG_PIN);
+    await submitPin(app, WRONG_PIN);
   }
 }
