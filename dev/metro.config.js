@@ -22,7 +22,6 @@ module.exports = mergeConfig(phoneConfig, {
     babelTransformerPath: require.resolve('./babelTransformer'),
   },
   server: {
-    port: 8082,
     enhanceMiddleware: metroMiddleware => createPreviewServer().use(metroMiddleware),
   },
 });
