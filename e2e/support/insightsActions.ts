@@ -1,5 +1,7 @@
 // On the ring, a quarter turn from the start of the first slice.
 const FIRST_SLICE_POSITION = {x: 95, y: 53};
+// Fits every chart without scrolling, at any font size.
+const TALL_VIEWPORT_HEIGHT = 2400;
 
 /** Without `seed`, loads the demo data. */
 export async function launchInsights(app, seed = undefined) {
@@ -28,12 +30,16 @@ function getSharesCard(app) {
   return app.getControl('group', app.t('insights.shares.title'));
 }
 
+/**
+ * On the web only, the chart locates a press from its position at layout time, which scrolling
+ * invalidates. The press therefore happens in a viewport that does not scroll.
+ */
 export async function pressFirstSlice(app) {
-  const donut = getSharesCard(app).locator('svg');
-  await donut.scrollIntoViewIfNeeded();
-  // A scroll event that arrives during a press cancels the press.
+  const viewport = app.page.viewportSize();
+  await app.page.setViewportSize({...viewport, height: TALL_VIEWPORT_HEIGHT});
   await app.waitUntilStable();
-  await donut.click({force: true, position: FIRST_SLICE_POSITION});
+  await getSharesCard(app).locator('svg').click({force: true, position: FIRST_SLICE_POSITION});
+  await app.page.setViewportSize(viewport);
 }
 
 /** The tooltip is hidden from screen readers, which distinguishes it from the legend. */
