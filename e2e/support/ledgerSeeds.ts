@@ -4,7 +4,7 @@ export const SAFE_AND_ENVELOPE = {
   transactions: [{type: 'add', targetName: 'Safe', cash: {bill: {2000: 3}, coin: {25: 4}}}],
 };
 
-const RENT_TRANSFER = {
+export const RENT_TRANSFER = {
   type: 'transfer',
   sourceName: 'Safe',
   targetName: 'Envelope',
