@@ -41,8 +41,7 @@ test('four currencies and a reached goal', async ({app, t, captureScreen}) => {
   await app.launchWithLedger(FOUR_CURRENCIES);
   await captureScreen('containers-currencies');
   await dragFirstRow(app, 30);
-  // The list makes the dragged row translucent.
-  await captureScreen('containers-dragging', {disabledRules: ['color-contrast']});
+  await captureScreen('containers-dragging');
   await app.page.mouse.up();
   await app.waitUntilStable();
   await app.pressRow('Emptied');

@@ -45,7 +45,7 @@ test('add', async ({app, t, captureScreen}) => {
   await captureScreen('count-draft-notice');
   await app.pressButton(t('count.draft.discard'));
   await captureScreen('count-draft-discard');
-  await app.pressButton(t('common.discard.cancel'));
+  await app.pressButton(t('count.draft.keep'));
   await app.pressButton(t('count.draft.resume'));
   await app.pressButton(t('common.save'));
   await app.getButton(t('count.saved.addAnother')).waitFor();

@@ -1,5 +1,5 @@
 import {
-  getSliceTooltip,
+  getLegendRow,
   launchInsights,
   pressFirstSlice,
   selectPeriod,
@@ -44,7 +44,7 @@ test('insights', async ({app, t, page, captureScreen}) => {
   await page.getByRole('slider').first().click();
   await captureScreen('insights-balance-selected');
   await pressFirstSlice(app);
-  await captureScreen('insights-slice-selected', {subject: getSliceTooltip(app, 'Home safe')});
+  await captureScreen('insights-slice-selected', {subject: getLegendRow(app, 'Home safe')});
   await selectPeriod(app, 'year');
   await page
     .getByRole('slider')

@@ -133,7 +133,7 @@ test('joining', async ({app, secondApp, t, captureScreen}) => {
   await captureScreen('sync-join-keep-both');
   await app.pressButton(t('common.cancel'));
   await captureScreen('sync-join-leave');
-  await app.pressButton(t('common.discard.cancel'));
+  await app.pressButton(t('common.stay'));
   await app.pressControl('radio', new RegExp(`^${t('sync.choice.useSynced.title')}`));
   await captureScreen('sync-join-use-synced');
   await app.pressButton(t('common.continue'));

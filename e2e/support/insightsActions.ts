@@ -42,7 +42,6 @@ export async function pressFirstSlice(app) {
   await app.page.setViewportSize(viewport);
 }
 
-/** The tooltip is hidden from screen readers, which distinguishes it from the legend. */
-export function getSliceTooltip(app, containerName) {
-  return getSharesCard(app).locator('[aria-hidden=true]', {hasText: containerName});
+export function getLegendRow(app, containerName) {
+  return getSharesCard(app).getByRole('group', {name: `${containerName},`});
 }

@@ -3,11 +3,8 @@ import {expect, test as baseTest} from '@playwright/test';
 
 import {AppDriver} from './AppDriver';
 
-async function findSeriousViolations(page, disabledRules) {
-  const {violations} = await new AxeBuilder({page})
-    .setLegacyMode()
-    .disableRules(disabledRules)
-    .analyze();
+async function findSeriousViolations(page) {
+  const {violations} = await new AxeBuilder({page}).setLegacyMode().analyze();
   return violations
     .filter(({impact}) => impact === 'serious' || impact === 'critical')
     .flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html}`));
@@ -46,7 +43,7 @@ export const test = baseTest.extend({
    * locator.
    */
   captureScreen: async ({app, page}, provide, {project}) => {
-    await provide(async (name, {isBusy = false, subject = undefined, disabledRules = []} = {}) => {
+    await provide(async (name, {isBusy = false, subject = undefined} = {}) => {
       await subject?.waitFor();
       await (isBusy ? waitForProgressIndicator(page) : app.waitUntilIdle());
       await app.waitUntilStable();
@@ -55,7 +52,7 @@ export const test = baseTest.extend({
         await app.waitUntilStable();
       }
       await page.screenshot({path: `build/${project.name}/${name}.png`});
-      expect.soft(await findSeriousViolations(page, disabledRules), name).toEqual([]);
+      expect.soft(await findSeriousViolations(page), name).toEqual([]);
     });
   },
 });

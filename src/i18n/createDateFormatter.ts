@@ -9,6 +9,8 @@ import type {Language} from '@domain/settings';
 import type {PlatformServices} from '@platform/PlatformServices';
 
 const DATE_LOCALES = {en: enUS, es};
+// The no-break space keeps "AM" on the line of its time.
+const TWELVE_HOUR_PATTERN = 'h:mm\u00a0a';
 
 type DateValue = Date | string | number;
 
@@ -24,7 +26,7 @@ export function createDateFormatter(
   }
 
   function formatTime(date: DateValue): string {
-    return formatDate(date, deviceLocale.uses24HourClock() ? 'HH:mm' : 'h:mm a');
+    return formatDate(date, deviceLocale.uses24HourClock() ? 'HH:mm' : TWELVE_HOUR_PATTERN);
   }
 
   /** "Jan 2", with the year when it is not the current one. */

@@ -5,6 +5,14 @@ import {normalizeSearchText} from '@domain/searchText';
 
 import {getCurrencyName} from './getCurrencyName';
 
+/** Compares normalized names, because `localeCompare` is a native call per pair on Hermes. */
+export function sortCurrenciesByName(currencyCodes: string[], t: TFunction): string[] {
+  return currencyCodes
+    .map(code => ({code, name: normalizeSearchText(getCurrencyName(code, t))}))
+    .sort((first, second) => (first.name < second.name ? -1 : 1))
+    .map(({code}) => code);
+}
+
 /** Matches every word of the query. A currency whose code starts with the query comes first. */
 export function searchCurrencies(currencyCodes: string[], query: string, t: TFunction): string[] {
   const searchText = normalizeSearchText(query);

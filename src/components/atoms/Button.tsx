@@ -1,6 +1,6 @@
 import {ActivityIndicator, StyleSheet} from 'react-native';
 
-import {type ColorName, RADIUS, SIZES, useColors} from '@theme';
+import {type ColorName, RADIUS, SIZES, useColors, useIsLargeText} from '@theme';
 
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -32,6 +32,7 @@ export function Button({
   ...touchableProps
 }: ButtonProps) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   // A translucent accent color looks muddy on the primary background.
   const {background, foreground} =
     VARIANTS[disabled && variant === 'accent' ? 'onPrimary' : variant];
@@ -43,7 +44,7 @@ export function Button({
       style={[styles.button, {backgroundColor: colors[background]}, isBusy && styles.busy, style]}
       {...touchableProps}>
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {icon && !isBusy && <Icon name={icon} size={20} color={foreground} />}
+      {icon && !isBusy && !isLargeText && <Icon name={icon} size={20} color={foreground} />}
       <AppText weight="semibold" color={foreground} align="center" style={styles.label}>
         {label}
       </AppText>

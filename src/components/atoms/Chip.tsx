@@ -11,6 +11,7 @@ const VARIANTS = {
   muted: {background: 'surfaceMuted', foreground: 'text'},
   selected: {background: 'button', foreground: 'onPrimary'},
   onPrimary: {background: 'primaryRaised', foreground: 'onPrimary'},
+  placeholderOnPrimary: {background: 'primaryRaised', foreground: 'onPrimarySecondary'},
 } satisfies Record<string, {background: ColorName; foreground: ColorName}>;
 
 interface ChipProps extends Omit<TouchableProps, 'children'> {

@@ -61,6 +61,6 @@ export const DenominationBadge = memo(DenominationBadgeContent);
 const styles = StyleSheet.create({
   badge: {maxWidth: '100%', justifyContent: 'center', borderWidth: 1.5},
   bill: {minWidth: 50, minHeight: 26, paddingHorizontal: 6, borderRadius: 5},
-  coin: {minWidth: 30, minHeight: 30, paddingHorizontal: 3, borderRadius: 15},
+  coin: {minWidth: 30, minHeight: 30, paddingHorizontal: 3, borderRadius: 999},
   coinLabel: {fontSize: 11, letterSpacing: -0.3},
 });

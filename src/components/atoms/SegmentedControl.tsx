@@ -62,5 +62,5 @@ const useStyles = createStylesHook(colors => ({
     paddingHorizontal: 6,
     borderRadius: 11,
   },
-  selectedSegment: {backgroundColor: colors.selectedSegment, boxShadow: SHADOWS.segment},
+  selectedSegment: {backgroundColor: colors.surfaceRaised, boxShadow: SHADOWS.segment},
 }));

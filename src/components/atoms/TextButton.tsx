@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 
 import {type ColorName, SIZES} from '@theme';
 
-import {AppText} from './AppText';
+import {AppText, type AppTextProps} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Touchable, type TouchableProps} from './Touchable';
 
@@ -14,6 +14,8 @@ interface TextButtonProps extends Omit<TouchableProps, 'children'> {
   color?: ColorName;
   /** Takes only the height of its text, and reaches the touch target size through `hitSlop`. */
   isInline?: boolean;
+  /** The alignment of a label that wraps. */
+  align?: AppTextProps['align'];
 }
 
 export function TextButton({
@@ -21,6 +23,7 @@ export function TextButton({
   icon,
   color = 'link',
   isInline = false,
+  align = isInline ? 'left' : 'center',
   style,
   ...touchableProps
 }: TextButtonProps) {
@@ -35,6 +38,7 @@ export function TextButton({
         variant={isInline ? 'label' : 'callout'}
         weight="semibold"
         color={color}
+        align={align}
         style={styles.label}>
         {label}
       </AppText>

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import type {TintName} from '@theme';
+import {SPACING, type TintName, useIsLargeText} from '@theme';
 
 import {AppText} from '../atoms/AppText';
 import type {IconName} from '../atoms/Icon';
@@ -18,24 +18,31 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
-/** Fills the available space with a centered message, and scrolls when it does not fit. */
+/**
+ * Fills the available space with a centered message, and scrolls when it does not fit. With large
+ * text it omits the graphic, so that the first button stays in view.
+ */
 export function EmptyState({title, message, children, ...graphic}: EmptyStateProps & GraphicProps) {
+  const isLargeText = useIsLargeText();
   return (
     <ScrollView
       tabIndex={0}
-      contentContainerStyle={styles.content}
+      persistentScrollbar
+      contentContainerStyle={[styles.content, isLargeText && styles.compactContent]}
       keyboardShouldPersistTaps="handled">
-      <View aria-hidden style={styles.illustration}>
-        {'illustration' in graphic ? (
-          graphic.illustration
-        ) : (
-          <IconTile size={TILE_SIZE} {...graphic} />
-        )}
-      </View>
+      {!isLargeText && (
+        <View aria-hidden style={styles.illustration}>
+          {'illustration' in graphic ? (
+            graphic.illustration
+          ) : (
+            <IconTile size={TILE_SIZE} {...graphic} />
+          )}
+        </View>
+      )}
       <AppText role="heading" variant="title" align="center">
         {title}
       </AppText>
-      <AppText color="textSecondary" align="center">
+      <AppText variant={isLargeText ? 'caption' : 'body'} color="textSecondary" align="center">
         {message}
       </AppText>
       <View style={styles.actions}>{children}</View>
@@ -51,6 +58,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 36,
     paddingVertical: 24,
   },
+  compactContent: {paddingHorizontal: SPACING.gutter, paddingVertical: 8},
   illustration: {alignItems: 'center', marginBottom: 12},
   actions: {gap: 8, marginTop: 16},
 });

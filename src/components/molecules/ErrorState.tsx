@@ -6,9 +6,8 @@ import {translateError} from '@i18n/translateError';
 import {Button} from '../atoms/Button';
 import {EmptyState} from './EmptyState';
 
-function isNotFoundError(error: unknown): boolean {
-  const code = typeof error === 'object' && error !== null && 'code' in error && error.code;
-  return code === 'containerNotFound' || code === 'transactionNotFound';
+function getErrorCode(error: unknown): unknown {
+  return typeof error === 'object' && error !== null && 'code' in error ? error.code : 'unexpected';
 }
 
 /** A retry cannot load a deleted record, and the screens below this one may show it too. */
@@ -31,7 +30,8 @@ function NotFoundState({error}: {error: unknown}) {
 
 export function ErrorState({error, onRetry}: {error: unknown; onRetry(): void}) {
   const {t} = useTranslation();
-  if (isNotFoundError(error)) {
+  const code = getErrorCode(error);
+  if (code === 'containerNotFound' || code === 'transactionNotFound') {
     return <NotFoundState error={error} />;
   }
   return (
@@ -39,7 +39,7 @@ export function ErrorState({error, onRetry}: {error: unknown; onRetry(): void}) 
       icon="alert-circle-outline"
       tint="red"
       title={t('common.loadFailed')}
-      message={translateError(error, t)}>
+      message={code === 'unexpected' ? t('common.recordsUnchanged') : translateError(error, t)}>
       <Button label={t('common.retry')} onPress={() => onRetry()} />
     </EmptyState>
   );

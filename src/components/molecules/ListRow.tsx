@@ -21,6 +21,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'>
   accessory?: ReactNode;
 }
 
+/** With large text it omits the icon and the chevron, so that a long word fits on one line. */
 export function ListRow({
   title,
   titleColor,
@@ -30,7 +31,7 @@ export function ListRow({
   icon,
   tint = 'indigo',
   onPress,
-  accessory = onPress && <Icon name="chevron-right" size={22} color="textSecondary" />,
+  accessory,
   ...touchableProps
 }: ListRowProps) {
   const isLargeText = useIsLargeText();
@@ -39,9 +40,12 @@ export function ListRow({
       {value}
     </AppText>
   );
+  const chevron = onPress && !isLargeText && (
+    <Icon name="chevron-right" size={22} color="textSecondary" />
+  );
   const content = (
     <>
-      {icon && <IconTile icon={icon} tint={tint} size={34} />}
+      {icon && !isLargeText && <IconTile icon={icon} tint={tint} size={34} />}
       <View style={styles.text}>
         <AppText weight="medium" color={titleColor}>
           {title}
@@ -54,7 +58,7 @@ export function ListRow({
         {isLargeText && valueText}
       </View>
       {!isLargeText && valueText}
-      {accessory}
+      {accessory ?? chevron}
     </>
   );
 

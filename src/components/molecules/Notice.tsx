@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {RADIUS, SPACING, useColors} from '@theme';
+import {RADIUS, SPACING, useColors, useIsLargeText} from '@theme';
 
 import {AppText} from '../atoms/AppText';
 import {Icon, type IconName} from '../atoms/Icon';
@@ -17,12 +17,13 @@ export interface NoticeProps {
 
 export function Notice({tone, icon, title, message, actions = []}: NoticeProps) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   useAnnouncement(tone === 'negative' ? message : undefined);
   return (
     <View
       role={tone === 'negative' ? 'alert' : undefined}
       style={[styles.notice, {backgroundColor: colors[`${tone}Tint`]}]}>
-      <Icon name={icon} size={22} color={tone} />
+      {!isLargeText && <Icon name={icon} size={22} color={tone} />}
       <View style={styles.content}>
         {title !== undefined && (
           <AppText variant="callout" weight="semibold" color={tone}>
@@ -33,9 +34,9 @@ export function Notice({tone, icon, title, message, actions = []}: NoticeProps) 
           {message}
         </AppText>
         {actions.length > 0 && (
-          <View style={styles.actions}>
+          <View style={isLargeText ? styles.stackedActions : styles.actions}>
             {actions.map(action => (
-              <TextButton key={action.label} {...action} />
+              <TextButton key={action.label} align="left" {...action} />
             ))}
           </View>
         )}
@@ -54,4 +55,5 @@ const styles = StyleSheet.create({
   },
   content: {flex: 1, gap: 2, justifyContent: 'center'},
   actions: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 20, marginBottom: -10},
+  stackedActions: {alignItems: 'flex-start', gap: SPACING.gap, marginTop: 8},
 });

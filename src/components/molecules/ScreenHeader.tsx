@@ -25,7 +25,7 @@ export function ScreenHeader({title, backKind = 'back', onBack, actions}: Screen
       />
       <View style={styles.title}>
         {typeof title === 'string' ? (
-          <AppText role="heading" variant="title" numberOfLines={2}>
+          <AppText role="heading" variant="title" numberOfLines={2} style={styles.heading}>
             {title}
           </AppText>
         ) : (
@@ -47,4 +47,5 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
   },
   title: {flex: 1},
+  heading: {marginVertical: 6},
 });

@@ -20,6 +20,8 @@ interface BottomSheetProps {
   isTitleHidden?: boolean;
   /** Takes the whole height and leaves scrolling to `children`, as a long list needs. */
   isFullHeight?: boolean;
+  /** Stays in view below the scrolling content. */
+  footer?: ReactNode;
   onClose(): void;
   children: ReactNode;
 }
@@ -29,6 +31,7 @@ export function BottomSheet({
   title,
   isTitleHidden = false,
   isFullHeight = false,
+  footer,
   onClose,
   children,
 }: BottomSheetProps) {
@@ -78,12 +81,14 @@ export function BottomSheet({
           children
         ) : (
           <ScrollView
+            tabIndex={footer ? 0 : undefined}
             bounces={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, {paddingBottom}]}>
+            contentContainerStyle={[styles.content, !footer && {paddingBottom}]}>
             {children}
           </ScrollView>
         )}
+        {footer && <View style={[styles.footer, {paddingBottom}]}>{footer}</View>}
       </Animated.View>
     </ModalOverlay>
   );
@@ -107,4 +112,5 @@ const useStyles = createStylesHook(colors => ({
   },
   title: {marginBottom: 8, marginHorizontal: SPACING.gutter},
   content: {paddingHorizontal: SPACING.gutter},
+  footer: {paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gap},
 }));

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {translateError} from '@i18n/translateError';
+import {useIsLargeText} from '@theme';
 
 import {AppText} from '../atoms/AppText';
 import {Button} from '../atoms/Button';
@@ -34,10 +35,11 @@ export function ConfirmDialog({
   ...dialogProps
 }: ConfirmDialogProps) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <Dialog tint={isDestructive ? 'red' : 'amber'} {...dialogProps}>
       {message !== undefined && (
-        <AppText variant="callout" color="textSecondary">
+        <AppText variant={isLargeText ? 'caption' : 'callout'} color="textSecondary">
           {message}
         </AppText>
       )}

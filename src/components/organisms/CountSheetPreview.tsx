@@ -33,19 +33,23 @@ export function CountSheetPreview({sheet, onClose}: {sheet: CountSheet; onClose(
   }
 
   return (
-    <BottomSheet title={t('history.countSheet.title')} onClose={onClose}>
+    <BottomSheet
+      title={t('history.countSheet.title')}
+      footer={
+        <Button icon="tray-arrow-up" label={t('history.countSheet.share')} onPress={shareSheet} />
+      }
+      onClose={onClose}>
       <View style={styles.content}>
-        <View style={styles.preview}>
-          <AppText variant="callout" style={styles.previewText}>
-            {formatCountSheet(sheet, formatter)}
-          </AppText>
-        </View>
         <Notice
           tone="warning"
           icon="lock-open-variant-outline"
           message={t('history.countSheet.notEncrypted')}
         />
-        <Button icon="tray-arrow-up" label={t('history.countSheet.share')} onPress={shareSheet} />
+        <View style={styles.preview}>
+          <AppText variant="callout" style={styles.previewText}>
+            {formatCountSheet(sheet, formatter)}
+          </AppText>
+        </View>
       </View>
     </BottomSheet>
   );

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -6,7 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {CURRENCY_CODES} from '@domain/money/currencyCatalog';
 import {getNarrowSymbol} from '@domain/money/formatMoney';
 import {getCurrencyName} from '@i18n/getCurrencyName';
-import {searchCurrencies} from '@i18n/searchCurrencies';
+import {searchCurrencies, sortCurrenciesByName} from '@i18n/searchCurrencies';
 import {SPACING} from '@theme';
 
 import {AppText} from '../atoms/AppText';
@@ -32,8 +32,9 @@ export function CurrencyPickerSheet({
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState('');
+  const catalogCodes = useMemo(() => sortCurrenciesByName(CURRENCY_CODES, t), [t]);
   const currencyCodes = searchCurrencies(
-    [selectedCode, ...suggestedCodes, ...CURRENCY_CODES],
+    [selectedCode, ...suggestedCodes, ...catalogCodes],
     query,
     t,
   );

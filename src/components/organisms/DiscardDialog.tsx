@@ -5,6 +5,7 @@ import {ConfirmDialog} from './ConfirmDialog';
 interface DiscardDialogProps {
   title?: string;
   message?: string;
+  cancelLabel?: string;
   onConfirm(): void;
   onClose(): void;
 }

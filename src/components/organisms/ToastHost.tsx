@@ -2,13 +2,15 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 
-import {createStylesHook, RADIUS, SHADOWS, SIZES, SPACING} from '@theme';
+import {createStylesHook, RADIUS, SHADOWS, SIZES, SPACING, useIsLargeText} from '@theme';
 
 import {AppText} from '../atoms/AppText';
 import {Icon} from '../atoms/Icon';
 import {TextButton} from '../atoms/TextButton';
 import {hideToast, type ToastAction} from '../toast';
 
+// Clears a screen's header, so that Back stays within reach.
+const TOP_OFFSET = 64;
 // Clears the bottom bar with its raised button, and a screen's action bar.
 const BOTTOM_OFFSET = 100;
 
@@ -16,6 +18,7 @@ type ToastContentProps = ToastConfigParams<{action?: ToastAction}>;
 
 function ToastContent({type, text1, isVisible, props: {action}}: ToastContentProps) {
   const styles = useStyles();
+  const isStacked = useIsLargeText();
   // The library keeps a hidden toast mounted off screen, where a screen reader would reach it.
   if (!isVisible) {
     return null;
@@ -28,12 +31,20 @@ function ToastContent({type, text1, isVisible, props: {action}}: ToastContentPro
 
   const isError = type === 'error';
   return (
-    <View role={isError ? 'alert' : 'status'} style={styles.toast}>
-      <Icon
-        name={isError ? 'alert-circle' : 'check-circle'}
-        color={isError ? 'negative' : 'positive'}
-      />
-      <AppText variant="label" weight="medium" style={styles.message}>
+    <View
+      role={isError ? 'alert' : 'status'}
+      style={[
+        styles.toast,
+        isStacked ? styles.stacked : styles.sideBySide,
+        isError && styles.error,
+      ]}>
+      {!isStacked && (
+        <Icon
+          name={isError ? 'alert-circle' : 'check-circle'}
+          color={isError ? 'negative' : 'positive'}
+        />
+      )}
+      <AppText variant="label" weight="medium" style={!isStacked && styles.message}>
         {text1}
       </AppText>
       {action && (
@@ -42,7 +53,7 @@ function ToastContent({type, text1, isVisible, props: {action}}: ToastContentPro
           // The toast's swipe handler would otherwise take over a tap that moves 3 points.
           cancelable={false}
           label={action.label}
-          style={styles.action}
+          style={!isStacked && styles.action}
           onPress={handleActionPress}
         />
       )}
@@ -62,7 +73,7 @@ export function ToastHost() {
   return (
     <Toast
       config={TOAST_CONFIG}
-      topOffset={insets.top + SPACING.gap}
+      topOffset={insets.top + TOP_OFFSET}
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
     />
   );
@@ -72,8 +83,6 @@ const useStyles = createStylesHook(colors => ({
   toast: {
     minHeight: SIZES.control,
     alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: 10,
     marginHorizontal: SPACING.gutter,
     paddingHorizontal: SPACING.gutter,
@@ -81,9 +90,12 @@ const useStyles = createStylesHook(colors => ({
     borderWidth: 1,
     borderColor: colors.track,
     borderRadius: RADIUS.control,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.surfaceRaised,
     boxShadow: SHADOWS.floating,
   },
+  sideBySide: {flexDirection: 'row', alignItems: 'center'},
+  stacked: {alignItems: 'flex-start', justifyContent: 'center'},
+  error: {borderColor: colors.negative, backgroundColor: colors.negativeTint},
   message: {flex: 1},
   action: {maxWidth: '45%'},
 }));

@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
-import {IconButton} from '@components/atoms/IconButton';
+import {HideAmountsButton} from '@components/molecules/HideAmountsButton';
 import {QueryContent} from '@components/templates/QueryContent';
 import {TabScreen} from '@components/templates/TabScreen';
+import {useUpdateSettings} from '@hooks/useSettings';
 
 import {ContainerList} from './partials/ContainerList';
 import {FirstRun} from './partials/FirstRun';
@@ -11,7 +12,8 @@ import {useContainersScreen} from './useContainersScreen';
 
 export function ContainersScreen() {
   const {t} = useTranslation();
-  const {containersQuery, areAmountsHidden, toggleAmounts, moveContainer} = useContainersScreen();
+  const updateSettings = useUpdateSettings();
+  const {containersQuery, moveContainer} = useContainersScreen();
   const hasContainers = Boolean(containersQuery.data?.length);
 
   return (
@@ -20,12 +22,7 @@ export function ContainersScreen() {
       subtitle={<SyncStatusLine />}
       actions={
         hasContainers && (
-          <IconButton
-            icon={areAmountsHidden ? 'eye-off-outline' : 'eye-outline'}
-            label={t(areAmountsHidden ? 'containers.showAmounts' : 'containers.hideAmounts')}
-            backgroundColor="surface"
-            onPress={toggleAmounts}
-          />
+          <HideAmountsButton onChange={areAmountsHidden => updateSettings({areAmountsHidden})} />
         )
       }>
       <QueryContent query={containersQuery}>

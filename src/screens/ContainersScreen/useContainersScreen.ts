@@ -2,7 +2,6 @@ import {useCallback} from 'react';
 import {reorderItems} from 'react-native-reorderable-list';
 
 import {useErrorToast} from '@hooks/useErrorToast';
-import {useSettings, useUpdateSettings} from '@hooks/useSettings';
 import {
   useListContainersQuery,
   useReorderContainersMutation,
@@ -10,8 +9,6 @@ import {
 
 export function useContainersScreen() {
   const showError = useErrorToast();
-  const {areAmountsHidden} = useSettings();
-  const updateSettings = useUpdateSettings();
   const containersQuery = useListContainersQuery();
   const [reorderContainers] = useReorderContainersMutation();
   const containers = containersQuery.data;
@@ -27,10 +24,5 @@ export function useContainersScreen() {
     [containers, reorderContainers, showError],
   );
 
-  return {
-    containersQuery,
-    areAmountsHidden,
-    toggleAmounts: () => updateSettings({areAmountsHidden: !areAmountsHidden}),
-    moveContainer,
-  };
+  return {containersQuery, moveContainer};
 }

@@ -7,12 +7,15 @@ import {
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
+import {useIsLargeText} from '@theme';
+
 // The height of the last element's label and first amount.
-const MIN_VISIBLE_HEIGHT = 60;
+const MIN_VISIBLE_HEIGHT = {default: 60, largeText: 80};
 
 /** Tracks whether the last element of a list has scrolled into view. */
 export function useListEndVisibility() {
   const [isEndVisible, setIsEndVisible] = useState(true);
+  const minVisibleHeight = MIN_VISIBLE_HEIGHT[useIsLargeText() ? 'largeText' : 'default'];
   const scrollOffset = useSharedValue(0);
   const viewportHeight = useSharedValue(Infinity);
   const contentHeight = useSharedValue(0);
@@ -21,7 +24,7 @@ export function useListEndVisibility() {
   useAnimatedReaction(
     () => {
       const hiddenHeight = contentHeight.get() - viewportHeight.get() - scrollOffset.get();
-      return endHeight.get() - hiddenHeight >= MIN_VISIBLE_HEIGHT;
+      return endHeight.get() - hiddenHeight >= minVisibleHeight;
     },
     (isVisible, wasVisible) => {
       if (isVisible !== (wasVisible ?? true)) {

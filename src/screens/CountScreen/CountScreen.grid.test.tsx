@@ -41,7 +41,7 @@ it('re-renders only the tapped cell and the footer', async () => {
   await pressButton('Increase $20 bills');
 
   const renderedTexts = renderText.mock.calls.map(([{children}]) => [children].flat()[0]);
-  const cellTexts = ['$20'];
+  const cellTexts = ['$20', '$20.00'];
   const footerTexts = ['Now', 'Add a note', 'Change', 'Add to Safe', 'Save', 'New total $81.00'];
   expect(new Set(renderedTexts)).toEqual(new Set([...cellTexts, ...footerTexts]));
 });
@@ -124,7 +124,7 @@ describe('denominations', () => {
     await pressButton('Add denomination');
     await pressControl('radio', 'Coin');
     await fillField('Value', valueText);
-    await pressButton('Add value');
+    await pressButton('Save denomination');
     const denominations = await denominationService.listDenominations(currencyCode);
     return denominations.filter(({isCustom}) => isCustom).map(({valueMinor}) => valueMinor);
   }

@@ -22,21 +22,21 @@ it('replaces the app after a render error', async () => {
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 });
 
-it('returns to Containers on Retry', async () => {
+it('returns to Containers on retry', async () => {
   await renderUnlockedApp('none');
   await openContainer('Safe');
 
-  await pressButton('Retry');
+  await pressButton('Try again');
 
   expect(await screen.findByRole('button', {name: 'Safe, $61.00'})).toBeOnTheScreen();
 });
 
-it('asks for the PIN on Retry after 61 seconds in the background', async () => {
+it('asks for the PIN on retry after 61 seconds in the background', async () => {
   const {platform} = await renderUnlockedApp('pin');
   await openContainer('Safe');
   await sendToBackground(platform, 61);
 
-  await pressButton('Retry');
+  await pressButton('Try again');
 
   expect(await screen.findByText('Enter your PIN')).toBeOnTheScreen();
 });

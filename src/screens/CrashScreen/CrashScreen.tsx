@@ -11,7 +11,7 @@ export function CrashScreen({onRetry}: {onRetry(): void}) {
       tint="red"
       title={t('recovery.crash.title')}
       message={t('recovery.crash.message')}>
-      <Button label={t('recovery.crash.retry')} onPress={() => onRetry()} />
+      <Button label={t('common.retry')} onPress={() => onRetry()} />
     </MessageScreen>
   );
 }

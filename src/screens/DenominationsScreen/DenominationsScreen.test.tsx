@@ -24,7 +24,7 @@ async function renderDenominations({platform}) {
 async function addBill(valueText) {
   await pressButton('Add denomination');
   await fillField('Value', valueText);
-  await pressButton('Add value');
+  await pressButton('Save denomination');
 }
 
 function findSwitch(name) {
@@ -91,9 +91,9 @@ it('rejects a value that is already listed', async () => {
 
 it('removes an unused custom value after confirmation', async () => {
   await renderDenominations(await createFixtureWithCustomBill());
-  await pressButton('Remove $500 bills');
+  await pressButton('Delete denomination: $500 bills');
 
-  await pressButton('Remove');
+  await pressButton('Delete');
 
   await findSwitch('Show $100 bills');
   expect(screen.queryByRole('switch', {name: 'Show $500 bills'})).toBeNull();
@@ -102,10 +102,10 @@ it('removes an unused custom value after confirmation', async () => {
 it('shows a failed removal in the dialog', async () => {
   const fixture = await createFixtureWithCustomBill();
   await renderDenominations(fixture);
-  await pressButton('Remove $500 bills');
+  await pressButton('Delete denomination: $500 bills');
   failStatements(fixture.platform, WRITE_STATEMENT);
 
-  await pressButton('Remove');
+  await pressButton('Delete');
 
   expect(await screen.findByText(/^Something went wrong/)).toBeOnTheScreen();
 });
@@ -119,7 +119,7 @@ it('offers only hiding for a custom value that a transaction uses', async () => 
   await renderDenominations(fixture);
 
   expect(await screen.findByText('In use, can only be hidden')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', {name: /^Remove/})).toBeNull();
+  expect(screen.queryByRole('button', {name: /^Delete/})).toBeNull();
 });
 
 it('shows a spinner while loading', async () => {

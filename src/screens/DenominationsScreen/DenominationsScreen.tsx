@@ -29,11 +29,13 @@ export function DenominationsScreen({navigation}: ScreenProps<'Denominations'>) 
     <StackScreen title={t('settings.denominations.title')} onBack={navigation.goBack}>
       <ScrollContent
         footer={
-          <Button
-            icon="plus"
-            label={t('common.addDenomination.title')}
-            onPress={() => setIsAddSheetOpen(true)}
-          />
+          !denominationsQuery.isError && (
+            <Button
+              icon="plus"
+              label={t('common.addDenomination.title')}
+              onPress={() => setIsAddSheetOpen(true)}
+            />
+          )
         }>
         <CurrencyField
           currencyCode={currencyCode}

@@ -5,7 +5,6 @@ import {showSuccessToast} from '@components/toast';
 import type {FaceValue} from '@domain/ledger/denomination';
 import {getDefaultCurrencyCode} from '@domain/money/currencyCatalog';
 import {useErrorToast} from '@hooks/useErrorToast';
-import {useFormatter} from '@i18n/FormatterContext';
 import {usePlatform} from '@platform/PlatformContext';
 import {useListContainersQuery} from '@store/endpoints/containerEndpoints';
 import {
@@ -17,7 +16,6 @@ import {
 export function useDenominationsScreen() {
   const {t} = useTranslation();
   const showError = useErrorToast();
-  const {describeDenomination} = useFormatter();
   const {deviceLocale} = usePlatform();
   const {data: containers = []} = useListContainersQuery();
   const [addDenomination] = useAddDenominationMutation();
@@ -30,9 +28,7 @@ export function useDenominationsScreen() {
 
   async function submitFaceValue(faceValue: FaceValue) {
     await addDenomination(faceValue).unwrap();
-    showSuccessToast(
-      t('settings.denominations.added', {denomination: describeDenomination(faceValue)}),
-    );
+    showSuccessToast(t('settings.denominations.added'));
   }
 
   async function setVisibility(faceValue: FaceValue, isVisible: boolean) {

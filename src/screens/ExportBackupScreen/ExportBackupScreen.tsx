@@ -47,8 +47,8 @@ export function ExportBackupScreen({navigation}: ScreenProps<'ExportBackup'>) {
           icon="tray-alert"
           title={t('backup.export.discardTitle')}
           message={t('backup.export.discardMessage')}
-          cancelLabel={t('backup.export.discardCancel')}
-          confirmLabel={t('backup.export.discardConfirm')}
+          cancelLabel={t('common.stay')}
+          confirmLabel={t('common.leave')}
           {...discardPrompt}
         />
       )}

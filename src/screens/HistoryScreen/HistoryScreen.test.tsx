@@ -60,11 +60,11 @@ it('lists every type of transaction with its signed amount', async () => {
   await renderHistory(platform);
 
   expect(getEntryLabels()).toEqual([
-    'Recount, −$1.00, Safe, Today, 9:41 AM',
-    'Bill broken, $0.00, Envelope, Today, 9:41 AM',
-    'Bakery, −$20.00, Cash removed, Safe, Today, 9:41 AM',
-    'rent, $20.00, Transfer, Safe to Envelope, Today, 9:41 AM',
-    'Cash added, +$61.00, Safe, Today, 9:41 AM',
+    'Recount, −$1.00, Safe, Today, 9:41\u00a0AM',
+    'Bill broken, Envelope, Today, 9:41\u00a0AM',
+    'Bakery, −$20.00, Cash removed, Safe, Today, 9:41\u00a0AM',
+    'rent, $20.00, Transfer, Safe to Envelope, Today, 9:41\u00a0AM',
+    'Cash added, +$61.00, Safe, Today, 9:41\u00a0AM',
   ]);
 });
 
@@ -91,8 +91,8 @@ it('relabels Today when the app returns on the next day', async () => {
 });
 
 it.each([
-  ['Safe', 'rent, −$20.00, Transfer, To Envelope, Today, 9:41 AM'],
-  ['Envelope', 'rent, +$20.00, Transfer, From Safe, Today, 9:41 AM'],
+  ['Safe', 'rent, −$20.00, Transfer, To Envelope, Today, 9:41\u00a0AM'],
+  ['Envelope', 'rent, +$20.00, Transfer, From Safe, Today, 9:41\u00a0AM'],
 ])('signs a transfer from the side of %s in its history', async (containerName, expected) => {
   const {platform} = await createTransferFixture();
   await renderApp(platform);
@@ -124,7 +124,7 @@ describe('while another screen changes the ledger', () => {
     await pressControl('tab', 'History');
 
     expect(getEntryLabels()[0]).toBe(
-      'rent, −$20.00, Transfer, Safe to (deleted container), Today, 9:41 AM',
+      'rent, −$20.00, Transfer, Safe to (deleted container), Today, 9:41\u00a0AM',
     );
   });
 });

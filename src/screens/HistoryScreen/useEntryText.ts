@@ -20,6 +20,8 @@ export function useEntryText(
   const viewedContainers = viewedContainerId === null ? containers : [{id: viewedContainerId}];
   const signedAmount = getSignedAmount(entry, viewedContainers);
   const {amountMinor, currencyCode, hasPlusSign} = signedAmount;
+  // An exchange's amount is always zero.
+  const hasAmount = entry.type !== 'exchange';
   const title = getTransactionTitle(entry, t);
   const status = entry.undone && t('history.undone');
   const containerText = describeContainers(entry, containers, viewedContainerId, t);
@@ -29,7 +31,7 @@ export function useEntryText(
   const subtitleParts = [status, containerText, isTimeShown && time];
   const labelParts = [
     title,
-    describeAmount(amountMinor, currencyCode, {hasPlusSign}),
+    hasAmount && describeAmount(amountMinor, currencyCode, {hasPlusSign}),
     status,
     entry.note !== null && t(`history.types.${entry.type}`),
     containerText,
@@ -38,6 +40,7 @@ export function useEntryText(
   ];
   return {
     title,
+    hasAmount,
     signedAmount,
     subtitle: subtitleParts.filter(Boolean).join(' · '),
     accessibilityLabel: labelParts.filter(Boolean).join(', '),

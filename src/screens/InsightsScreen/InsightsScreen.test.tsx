@@ -203,6 +203,16 @@ describe('states', () => {
       expect(card.queryByRole('adjustable')).toBeNull();
     },
   );
+
+  it('draws the charts again on "Show amounts"', async () => {
+    const fixture = await createFixture();
+    await fixture.settingsService.updateSettings({areAmountsHidden: true});
+    await renderInsights(fixture);
+
+    await pressButton('Show amounts');
+
+    expect(await screen.findByLabelText(FLOW_CHART_LABEL)).toBeOnTheScreen();
+  });
 });
 
 describe('after a write in another tab', () => {

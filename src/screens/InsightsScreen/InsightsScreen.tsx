@@ -2,9 +2,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import {SegmentedControl} from '@components/atoms/SegmentedControl';
+import {HideAmountsButton} from '@components/molecules/HideAmountsButton';
 import {QueryContent} from '@components/templates/QueryContent';
 import {TabScreen} from '@components/templates/TabScreen';
 import {INSIGHTS_PERIODS, type InsightsPeriod} from '@domain/insights/timeline';
+import {useUpdateSettings} from '@hooks/useSettings';
 import {useListContainersQuery} from '@store/endpoints/containerEndpoints';
 import {SPACING} from '@theme';
 
@@ -15,6 +17,7 @@ import {useInsightsScreen} from './useInsightsScreen';
 
 export function InsightsScreen() {
   const {t} = useTranslation();
+  const updateSettings = useUpdateSettings();
   const containersQuery = useListContainersQuery();
   const {insightsQuery, currencyCodes, currencyCode, setCurrencyCode, period, setPeriod} =
     useInsightsScreen(containersQuery.data ?? []);
@@ -23,13 +26,17 @@ export function InsightsScreen() {
     <TabScreen
       title={t('common.tabs.Insights')}
       actions={
-        currencyCode !== undefined &&
-        currencyCodes.length > 1 && (
-          <CurrencyChip
-            currencyCodes={currencyCodes}
-            selectedCode={currencyCode}
-            onSelect={setCurrencyCode}
-          />
+        currencyCode !== undefined && (
+          <>
+            {currencyCodes.length > 1 && (
+              <CurrencyChip
+                currencyCodes={currencyCodes}
+                selectedCode={currencyCode}
+                onSelect={setCurrencyCode}
+              />
+            )}
+            <HideAmountsButton onChange={areAmountsHidden => updateSettings({areAmountsHidden})} />
+          </>
         )
       }>
       <QueryContent query={containersQuery}>

@@ -106,7 +106,7 @@ describe('on a device with containers', () => {
     await renderChoice();
 
     await pressButton('Cancel');
-    await pressButton('Discard');
+    await pressButton('Leave');
 
     expect(await screen.findByRole('switch', {name: 'Sync my devices'})).not.toBeChecked();
   });

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {DiscardDialog} from '@components/organisms/DiscardDialog';
+import {ConfirmDialog} from '@components/organisms/ConfirmDialog';
 import {StackScreen} from '@components/templates/StackScreen';
 import type {ScreenProps} from '@navigation/types';
 
@@ -19,9 +19,12 @@ export function JoinSyncScreen({navigation}: ScreenProps<'JoinSync'>) {
         <StrategyStep preview={preview} isBusy={form.isSubmitting} onSubmit={submitStrategy} />
       )}
       {form.discardPrompt && (
-        <DiscardDialog
+        <ConfirmDialog
+          icon="cloud-off-outline"
           title={t('sync.join.discardTitle')}
           message={t('sync.join.discardMessage')}
+          cancelLabel={t('common.stay')}
+          confirmLabel={t('common.leave')}
           {...form.discardPrompt}
         />
       )}

@@ -48,7 +48,7 @@ export function RecoveryScreen({error, isRetrying, onRetry}: RecoveryScreenProps
   if (error.code === 'newerDatabase' || error.code === 'storageFull') {
     return (
       <MessageScreen
-        icon={error.code === 'newerDatabase' ? 'cellphone-arrow-down' : 'harddisk'}
+        icon={error.code === 'newerDatabase' ? 'cellphone-arrow-down' : 'cellphone-information'}
         tint="indigo"
         title={t(`recovery.${error.code}.title`)}
         message={t(`recovery.${error.code}.message`)}>

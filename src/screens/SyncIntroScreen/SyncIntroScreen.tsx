@@ -8,22 +8,26 @@ import {Notice} from '@components/molecules/Notice';
 import {ScrollContent} from '@components/templates/ScrollContent';
 import {StackScreen} from '@components/templates/StackScreen';
 import type {ScreenProps} from '@navigation/types';
+import {useIsLargeText} from '@theme';
 
 import {SyncIllustration} from './partials/SyncIllustration';
 
 export function SyncIntroScreen({navigation}: ScreenProps<'SyncIntro'>) {
   const {t} = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <StackScreen title={t('sync.toggle')} onBack={navigation.goBack}>
       <ScrollContent>
-        <View style={styles.introduction}>
-          <View aria-hidden style={styles.illustration}>
-            <SyncIllustration />
-          </View>
+        <View style={[styles.introduction, !isLargeText && styles.padded]}>
+          {!isLargeText && (
+            <View aria-hidden style={styles.illustration}>
+              <SyncIllustration />
+            </View>
+          )}
           <AppText role="heading" variant="title" align="center">
             {t('sync.intro.title')}
           </AppText>
-          <AppText color="textSecondary" align="center">
+          <AppText variant={isLargeText ? 'caption' : 'body'} color="textSecondary" align="center">
             {t('sync.intro.message')}
           </AppText>
         </View>
@@ -49,6 +53,7 @@ export function SyncIntroScreen({navigation}: ScreenProps<'SyncIntro'>) {
 }
 
 const styles = StyleSheet.create({
-  introduction: {gap: 8, paddingHorizontal: 12, paddingVertical: 16},
+  introduction: {gap: 8},
+  padded: {paddingHorizontal: 12, paddingVertical: 16},
   illustration: {alignItems: 'center', marginBottom: 12},
 });

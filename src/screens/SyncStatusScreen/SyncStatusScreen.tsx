@@ -7,6 +7,7 @@ import {Section} from '@components/molecules/Section';
 import {QueryContent} from '@components/templates/QueryContent';
 import {ScrollContent} from '@components/templates/ScrollContent';
 import {StackScreen} from '@components/templates/StackScreen';
+import {useSyncStatus} from '@hooks/useSyncStatus';
 import type {ScreenProps} from '@navigation/types';
 import {useGetSyncOverviewQuery} from '@store/endpoints/syncEndpoints';
 
@@ -16,6 +17,7 @@ import {StatusCard} from './partials/StatusCard';
 export function SyncStatusScreen({navigation}: ScreenProps<'SyncStatus'>) {
   const {t} = useTranslation();
   const overviewQuery = useGetSyncOverviewQuery();
+  const isAccountMissing = useSyncStatus().error?.code === 'syncAccountMissing';
   const [dialogAction, setDialogAction] = useState<EndSyncAction | null>(null);
 
   return (
@@ -26,13 +28,15 @@ export function SyncStatusScreen({navigation}: ScreenProps<'SyncStatus'>) {
             <ScrollContent>
               <StatusCard />
               <ListCard>
-                <ListRow
-                  icon="devices"
-                  tint="teal"
-                  title={t('sync.addDevice')}
-                  subtitle={t('sync.addDeviceHint')}
-                  onPress={() => navigation.navigate('SyncCode', {purpose: 'addDevice'})}
-                />
+                {!isAccountMissing && (
+                  <ListRow
+                    icon="devices"
+                    tint="teal"
+                    title={t('sync.addDevice')}
+                    subtitle={t('sync.addDeviceHint')}
+                    onPress={() => navigation.navigate('SyncCode', {purpose: 'addDevice'})}
+                  />
+                )}
                 <ListRow
                   icon="server-outline"
                   tint="teal"

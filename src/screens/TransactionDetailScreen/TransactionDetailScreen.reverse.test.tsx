@@ -14,6 +14,7 @@ async function renderReversal(transactionNames) {
   const envelope = await createContainer({name: 'Envelope'});
   const inputsByName = {
     transfer: buildTransfer(container, envelope, {[USD_20_BILL.id]: 1}, {note: 'Mistake'}),
+    laterTransfer: buildTransfer(container, envelope, {[USD_20_BILL.id]: 1}),
     sourceRecount: buildRecount(container, COUNTS_OF_61_USD),
     targetRecount: buildRecount(envelope, {}),
   };
@@ -42,7 +43,7 @@ it('opens the reversal after the confirmation', async () => {
 });
 
 it('opens the reversal at once when the recount is older than the transfer', async () => {
-  await renderReversal(['sourceRecount', 'transfer']);
+  await renderReversal(['sourceRecount', 'transfer', 'laterTransfer']);
 
   expect(getFooterText('Transfer to Safe')).toBeOnTheScreen();
 });

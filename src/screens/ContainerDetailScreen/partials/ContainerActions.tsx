@@ -71,5 +71,5 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.primaryRaised,
   },
   mainAction: {backgroundColor: colors.accent},
-  wideAction: {minWidth: '46%', flexDirection: 'row', gap: 6},
+  wideAction: {flexBasis: '46%', flexDirection: 'row', gap: 6},
 }));

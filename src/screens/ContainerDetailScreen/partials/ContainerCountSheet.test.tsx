@@ -22,7 +22,7 @@ it.each([false, true])(
     await pressButton('Share as text');
 
     expect(fileAccess.sharedTexts[0].split('\n\n')).toEqual([
-      'Safe\nFriday, January 8, 2027 · 9:41 AM',
+      'Safe\nFriday, January 8, 2027 · 9:41\u00a0AM',
       'Bills: $60.00\n$20 × 3 = $60.00',
       'Coins: $1.00\n25¢ × 4 = $1.00',
       'Total (USD): $61.00',

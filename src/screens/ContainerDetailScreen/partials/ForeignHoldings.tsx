@@ -25,10 +25,7 @@ export function ForeignHoldings({
       <HoldingsTable
         container={container}
         currencyCode={currencyCode}
-        title={t('containers.foreign.title', {
-          amount: formatAmount(totalMinor, currencyCode),
-          currencyCode,
-        })}
+        title={t('containers.foreign.title', {amount: formatAmount(totalMinor, currencyCode)})}
       />
       <Notice
         tone="warning"

@@ -9,6 +9,7 @@ import {HeroCard} from '@components/molecules/HeroCard';
 import type {ContainerDetail} from '@domain/ledger/container';
 import type {DenominationKind} from '@domain/ledger/denomination';
 import {filterHoldings} from '@domain/ledger/holding';
+import {getCatalogCurrency} from '@domain/money/currencyCatalog';
 import {useGoalProgress} from '@hooks/useGoalProgress';
 import {useFormatter} from '@i18n/FormatterContext';
 
@@ -31,6 +32,9 @@ export function TotalCard({container}: {container: ContainerDetail}) {
   const goal = useGoalProgress(container);
   const {currencyCode, latestRecount} = container;
   const holdings = filterHoldings(container.holdings, currencyCode);
+  const hasCoins =
+    getCatalogCurrency(currencyCode).coins.length > 0 ||
+    sumHoldingsOfKind(holdings, 'coin').totalQuantity > 0;
 
   function renderKindTotal(kind: DenominationKind) {
     const {totalQuantity, totalMinor} = sumHoldingsOfKind(holdings, kind);
@@ -57,7 +61,7 @@ export function TotalCard({container}: {container: ContainerDetail}) {
       />
       <View style={styles.statistics}>
         {renderKindTotal('bill')}
-        {renderKindTotal('coin')}
+        {hasCoins && renderKindTotal('coin')}
         {latestRecount && (
           <Statistic label={t('containers.detail.lastCounted')}>
             <AppText variant="label" color="onPrimary">
@@ -79,7 +83,7 @@ export function TotalCard({container}: {container: ContainerDetail}) {
 }
 
 const styles = StyleSheet.create({
-  statistics: {flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: 6},
-  statistic: {minWidth: '30%', gap: 1},
+  statistics: {flexDirection: 'row', flexWrap: 'wrap', rowGap: 10, columnGap: 24, marginTop: 6},
+  statistic: {flexGrow: 1, gap: 1},
   goal: {gap: 6, marginTop: 12},
 });

@@ -16,6 +16,9 @@ import {ContainerRow} from './ContainerRow';
 import {DraftNotice} from './DraftNotice';
 import {SyncNotices} from './SyncNotices';
 
+// The list's default opacity makes a dragged row look disabled.
+const CELL_ANIMATIONS = {opacity: 1};
+
 interface ContainerListProps {
   containers: ContainerSummary[];
   onMove(fromIndex: number, toIndex: number): void;
@@ -34,6 +37,7 @@ function ContainerListContent({containers, onMove}: ContainerListProps) {
         data={containers}
         keyExtractor={container => container.id}
         contentContainerStyle={styles.content}
+        cellAnimations={CELL_ANIMATIONS}
         ListHeaderComponent={
           <View style={styles.notices}>
             <DraftNotice />

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type AccessibilityActionEvent, AccessibilityInfo, Pressable, View} from 'react-native';
-import {useReorderableDrag} from 'react-native-reorderable-list';
+import {useIsActive, useReorderableDrag} from 'react-native-reorderable-list';
 
 import {Amount} from '@components/atoms/Amount';
 import {AppText} from '@components/atoms/AppText';
@@ -14,7 +14,7 @@ import {Touchable} from '@components/atoms/Touchable';
 import {type ContainerSummary, listCurrencyTotals} from '@domain/ledger/container';
 import {useGoalProgress} from '@hooks/useGoalProgress';
 import {useFormatter} from '@i18n/FormatterContext';
-import {createStylesHook, RADIUS, SIZES, SPACING, useIsLargeText} from '@theme';
+import {createStylesHook, RADIUS, SHADOWS, SIZES, SPACING, useIsLargeText} from '@theme';
 
 const HANDLE_WIDTH = 34;
 // A longer amount goes below the name instead of beside it.
@@ -34,6 +34,7 @@ function ContainerRowContent({container, index, rowCount, onMove}: ContainerRowP
   const {describeAmount, formatAmount} = useFormatter();
   const isLargeText = useIsLargeText();
   const startDrag = useReorderableDrag();
+  const isDragged = useIsActive();
   const goal = useGoalProgress(container);
 
   const amountText = formatAmount(container.totalMinor, container.currencyCode);
@@ -61,7 +62,7 @@ function ContainerRowContent({container, index, rowCount, onMove}: ContainerRowP
   }
 
   return (
-    <View style={[styles.background, index === 0 && styles.firstRow]}>
+    <View style={[styles.background, index === 0 && styles.firstRow, isDragged && styles.dragged]}>
       <Touchable
         aria-label={labelParts.filter(Boolean).join(', ')}
         accessibilityActions={moveActions}
@@ -113,6 +114,7 @@ export const ContainerRow = memo(ContainerRowContent);
 const useStyles = createStylesHook(colors => ({
   background: {backgroundColor: colors.surface},
   firstRow: {borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card},
+  dragged: {borderRadius: RADIUS.card, boxShadow: SHADOWS.floating},
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -43,6 +43,7 @@ function DraftOffer({draft, containerName}: {draft: Draft; containerName: string
       {isConfirming && (
         <DiscardDialog
           title={t('count.discardTitle')}
+          cancelLabel={t('count.draft.keep')}
           onConfirm={discardDraft}
           onClose={() => setIsConfirming(false)}
         />

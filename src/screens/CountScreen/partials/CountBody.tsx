@@ -2,15 +2,13 @@ import {type ComponentRef, memo, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 
-import {findPayingContainer, listTransferTargets} from '@domain/count/countRecords';
+import {findPayingContainer} from '@domain/count/countRecords';
 import type {DraftSide} from '@domain/count/draft';
-import {listGridDenominations} from '@domain/count/grid';
 import {findShortfallContainer} from '@domain/count/saveBlocker';
 import {SPACING} from '@theme';
 
-import {useCountContext, useDraftSelector} from '../CountContext';
+import {useDraftSelector} from '../CountContext';
 import type {FieldRegistry} from '../useFieldFocus';
-import {NoCashState, NoTargetState} from './CountEmptyStates';
 import {DenominationGrid} from './DenominationGrid';
 import {ExchangeInstructions, RecountInstructions} from './Instructions';
 import {ReturnSummary} from './ReturnSummary';
@@ -26,23 +24,12 @@ interface CountBodyProps {
 
 function CountBodyContent({side, fieldRegistry}: CountBodyProps) {
   const scrollViewRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
-  const {containers} = useCountContext();
-  const {type, hasTargets, hasCells, payingContainer, shortfallContainer} = useDraftSelector(
-    (draft, records) => ({
-      type: draft.type,
-      hasTargets: listTransferTargets(draft, containers).length > 0,
-      hasCells: listGridDenominations(draft, {side, includesHidden: true}, records).length > 0,
-      payingContainer: findPayingContainer(draft, side, records),
-      shortfallContainer: findShortfallContainer(draft, records),
-    }),
-  );
+  const {type, payingContainer, shortfallContainer} = useDraftSelector((draft, records) => ({
+    type: draft.type,
+    payingContainer: findPayingContainer(draft, side, records),
+    shortfallContainer: findShortfallContainer(draft, records),
+  }));
 
-  if (type === 'transfer' && !hasTargets) {
-    return <NoTargetState />;
-  }
-  if (payingContainer && !hasCells && !shortfallContainer) {
-    return <NoCashState side={side} containerName={payingContainer.name} />;
-  }
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}

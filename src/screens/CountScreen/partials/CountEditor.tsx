@@ -7,9 +7,11 @@ import {refreshSuggestion} from '@domain/count/amountEntry';
 import {type DraftSide, isMovementType} from '@domain/count/draft';
 
 import {useCountContext, useDraftSelector, useEditDraft} from '../CountContext';
+import {useEmptyState} from '../useEmptyState';
 import {useFieldFocus} from '../useFieldFocus';
 import {ContainerPickers} from './ContainerPickers';
 import {CountBody} from './CountBody';
+import {NoCashState, NoTargetState} from './CountEmptyStates';
 import {CountFooter} from './CountFooter';
 import {TypeSelector} from './TypeSelector';
 
@@ -21,6 +23,7 @@ export function CountEditor() {
   const type = useDraftSelector(draft => draft.type);
   const [side, setSide] = useState<DraftSide>('quantities');
   const fieldFocus = useFieldFocus(records.denominations);
+  const emptyState = useEmptyState(side);
   const isFirstStep = side === 'quantities';
 
   useEffect(() => {
@@ -50,8 +53,19 @@ export function CountEditor() {
       {isFirstStep && isMovementType(type) && (
         <TypeSelector type={type} onChange={fieldFocus.finishEditing} />
       )}
-      <CountBody key={side} side={side} fieldRegistry={fieldFocus.registry} />
-      <CountFooter side={side} fieldFocus={fieldFocus} onSideChange={changeSide} />
+      {emptyState?.reason === 'noTarget' && <NoTargetState />}
+      {emptyState?.reason === 'noCash' && (
+        <NoCashState side={side} containerName={emptyState.containerName} />
+      )}
+      {emptyState === null && (
+        <CountBody key={side} side={side} fieldRegistry={fieldFocus.registry} />
+      )}
+      <CountFooter
+        isHidden={emptyState !== null}
+        side={side}
+        fieldFocus={fieldFocus}
+        onSideChange={changeSide}
+      />
     </StackScreen>
   );
 }

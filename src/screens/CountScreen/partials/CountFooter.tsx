@@ -24,12 +24,14 @@ import {SaveButton} from './SaveButton';
 const KEYBOARD_PADDING = 8;
 
 interface CountFooterProps {
+  /** A hidden footer still asks before the draft is discarded. */
+  isHidden: boolean;
   side: DraftSide;
   fieldFocus: FieldFocus;
   onSideChange(side: DraftSide): void;
 }
 
-export function CountFooter({side, fieldFocus, onSideChange}: CountFooterProps) {
+export function CountFooter({isHidden, side, fieldFocus, onSideChange}: CountFooterProps) {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const bottomInset = useBottomInset();
@@ -45,7 +47,13 @@ export function CountFooter({side, fieldFocus, onSideChange}: CountFooterProps) 
   const isEditing = fieldFocus.focusedFieldId !== null;
   const openSecondStep = () => onSideChange('returnedQuantities');
   const caption = <FooterCaption draft={draft} summary={summary} blocker={blocker} />;
+  const discardDialog = discardPrompt && (
+    <DiscardDialog title={t('count.discardTitle')} {...discardPrompt} />
+  );
 
+  if (isHidden) {
+    return <View style={{height: bottomInset}}>{discardDialog}</View>;
+  }
   return (
     <KeyboardStickyView offset={{opened: bottomInset - KEYBOARD_PADDING}}>
       <ActionBar
@@ -83,7 +91,7 @@ export function CountFooter({side, fieldFocus, onSideChange}: CountFooterProps) 
           </>
         )}
       </ActionBar>
-      {discardPrompt && <DiscardDialog title={t('count.discardTitle')} {...discardPrompt} />}
+      {discardDialog}
     </KeyboardStickyView>
   );
 }

@@ -8,7 +8,9 @@ import {listGridDenominations, splitIntoColumns} from '@domain/count/grid';
 import {useIsLargeText} from '@theme';
 
 import {useDraftSelector} from '../CountContext';
+import {COLUMN_GAP} from '../subtotalLayout';
 import type {FieldRegistry} from '../useFieldFocus';
+import {useSubtotalLayout} from '../useSubtotalLayout';
 import {GridLinks} from './GridLinks';
 import {QuantityCell} from './QuantityCell';
 
@@ -35,6 +37,9 @@ export function DenominationGrid({
   const maxCellCount = useDraftSelector(
     (draft, records) => listGridDenominations(draft, {side, includesHidden: true}, records).length,
   );
+  // These cells show a status instead of a subtotal.
+  const hasStatuses = useDraftSelector(draft => draft.type === 'recount') || isLimitedToHoldings;
+  const {isSubtotalBelow, subtotalWidth} = useSubtotalLayout(denominations[0], isStacked ? 1 : 2);
   const [left, right] = splitIntoColumns(denominations);
   const linksColumn =
     !isStacked && left.denominations.length < right.denominations.length ? left : right;
@@ -59,6 +64,8 @@ export function DenominationGrid({
               denomination={denomination}
               side={side}
               fieldRegistry={fieldRegistry}
+              isSubtotalBelow={isSubtotalBelow && !hasStatuses}
+              subtotalWidth={subtotalWidth}
             />
           ))}
           {column === linksColumn && !isLimitedToHoldings && (
@@ -75,7 +82,7 @@ export function DenominationGrid({
 }
 
 const styles = StyleSheet.create({
-  grid: {gap: 8},
+  grid: {gap: COLUMN_GAP},
   sideBySide: {flexDirection: 'row'},
   column: {gap: 6},
   halfWidth: {flex: 1},

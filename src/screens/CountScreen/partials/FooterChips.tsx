@@ -58,7 +58,7 @@ export function FooterChips({
         onPress={() => setIsPickingDate(true)}
       />
       <Chip
-        variant="onPrimary"
+        variant={notePreview ? 'onPrimary' : 'placeholderOnPrimary'}
         icon={hasIcons ? 'text-short' : undefined}
         label={notePreview || notePlaceholder}
         aria-label={

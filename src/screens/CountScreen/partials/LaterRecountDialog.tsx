@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '@components/atoms/AppText';
 import {Button} from '@components/atoms/Button';
@@ -26,6 +27,8 @@ export function LaterRecountDialog({recount, draftType, onSave, onClose}: LaterR
   const {formatShortDate, formatTime} = useFormatter();
   const [undoTransaction, {error, isLoading}] = useUndoTransactionMutation();
   const {data: transaction} = useGetTransactionQuery(recount.transactionId);
+  const isUndoBlocked = Boolean(transaction?.undoBlocker);
+  const keepEditingProps = {label: t('common.discard.cancel'), onPress: () => onClose()};
 
   async function undoRecount() {
     const result = await undoTransaction(recount.transactionId);
@@ -45,23 +48,32 @@ export function LaterRecountDialog({recount, draftType, onSave, onClose}: LaterR
         })}
       </AppText>
       {error && <ErrorNotice message={translateError(error, t)} />}
-      {transaction?.undoBlocker ? (
+      {isUndoBlocked && (
         <AppText variant="callout" color="textSecondary">
           {t('count.laterRecount.notUndoable')}
         </AppText>
-      ) : (
-        <Button label={t('count.laterRecount.undo')} isBusy={isLoading} onPress={undoRecount} />
       )}
-      <Button
-        variant="muted"
-        label={t('count.laterRecount.save')}
-        disabled={isLoading}
-        onPress={() => {
-          onClose();
-          onSave();
-        }}
-      />
-      <TextButton label={t('common.discard.cancel')} onPress={() => onClose()} />
+      <View style={styles.buttons}>
+        {isUndoBlocked ? (
+          <Button {...keepEditingProps} />
+        ) : (
+          <Button label={t('count.laterRecount.undo')} isBusy={isLoading} onPress={undoRecount} />
+        )}
+        <Button
+          variant="muted"
+          label={t('count.laterRecount.save')}
+          disabled={isLoading}
+          onPress={() => {
+            onClose();
+            onSave();
+          }}
+        />
+        {!isUndoBlocked && <TextButton {...keepEditingProps} />}
+      </View>
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: {gap: 10, marginTop: 8},
+});

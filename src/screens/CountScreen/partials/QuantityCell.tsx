@@ -2,7 +2,6 @@ import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
-import {Amount} from '@components/atoms/Amount';
 import {AppText} from '@components/atoms/AppText';
 import {DenominationBadge} from '@components/atoms/DenominationBadge';
 import {useAnnouncement} from '@components/useAnnouncement';
@@ -11,29 +10,37 @@ import type {Denomination} from '@domain/ledger/denomination';
 import {useFormatter} from '@i18n/FormatterContext';
 import {createStylesHook, MAX_FONT_SCALE, RADIUS} from '@theme';
 
+import {getSubtotalFontSize, type SubtotalLayout} from '../subtotalLayout';
 import type {FieldRegistry} from '../useFieldFocus';
 import {useQuantityCell} from '../useQuantityCell';
 import {QuantityField} from './QuantityField';
 import {StepperButton} from './StepperButton';
 
-// From this subtotal on, only a smaller font fits a cell of a 320-point screen on one line.
-const MIN_LONG_SUBTOTAL_MINOR = 10 ** 9;
-
-interface QuantityCellProps {
+interface QuantityCellProps extends SubtotalLayout {
   denomination: Denomination;
   side: DraftSide;
   fieldRegistry: FieldRegistry;
 }
 
-function QuantityCellContent({denomination, side, fieldRegistry}: QuantityCellProps) {
+function QuantityCellContent({
+  denomination,
+  side,
+  fieldRegistry,
+  isSubtotalBelow,
+  subtotalWidth,
+}: QuantityCellProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {id, valueMinor, currencyCode} = denomination;
-  const labelValues = {denomination: useFormatter().describeDenomination(denomination)};
+  const {describeDenomination, formatAmount} = useFormatter();
+  const labelValues = {denomination: describeDenomination(denomination)};
   const [isFocused, setIsFocused] = useState(false);
   const cell = useQuantityCell(side, id);
   const {quantity, status, isInvalid} = cell;
-  const subtotalMinor = quantity * valueMinor;
+  const hasSubtotal = isSubtotalBelow || (!status && quantity > 0);
+  const subtotalText = hasSubtotal
+    ? formatAmount(quantity * valueMinor, currencyCode, {isAlwaysVisible: true})
+    : null;
   useAnnouncement(isInvalid ? status?.text : undefined);
 
   return (
@@ -42,7 +49,7 @@ function QuantityCellContent({denomination, side, fieldRegistry}: QuantityCellPr
       <Pressable
         accessible={false}
         tabIndex={-1}
-        style={styles.header}
+        style={[styles.header, isSubtotalBelow && styles.twoLineHeader]}
         onPress={() => fieldRegistry.focusField(id)}>
         <DenominationBadge denomination={denomination} maxFontScale={MAX_FONT_SCALE.default} />
         {status && (
@@ -56,15 +63,19 @@ function QuantityCellContent({denomination, side, fieldRegistry}: QuantityCellPr
             {status.text}
           </AppText>
         )}
-        {!status && quantity > 0 && (
-          <Amount
-            isAlwaysVisible
-            amountMinor={subtotalMinor}
-            currencyCode={currencyCode}
-            size={subtotalMinor < MIN_LONG_SUBTOTAL_MINOR ? 14 : 11}
+        {subtotalText !== null && (
+          <AppText
+            variant="label"
+            color={quantity > 0 ? 'text' : 'textSecondary'}
+            weight={quantity > 0 ? 'semibold' : 'regular'}
             align="right"
-            style={styles.subtotal}
-          />
+            style={[
+              styles.subtotal,
+              isSubtotalBelow && styles.subtotalLine,
+              {fontSize: getSubtotalFontSize(subtotalText, subtotalWidth)},
+            ]}>
+            {subtotalText}
+          </AppText>
         )}
       </Pressable>
       <View style={styles.stepper}>
@@ -139,9 +150,12 @@ const useStyles = createStylesHook(colors => ({
     columnGap: 4,
     paddingHorizontal: 4,
   },
+  // As high as a coin's badge and the subtotal, so that bills and coins stay in line.
+  twoLineHeader: {minHeight: 49, alignContent: 'flex-end'},
   // Two lines fit beside the badge, so that a longer status does not move the steppers.
   status: {flex: 1, minWidth: 68, lineHeight: 14},
-  subtotal: {flexGrow: 1},
+  subtotal: {flexGrow: 1, maxWidth: '100%', fontVariant: ['tabular-nums'], letterSpacing: -0.25},
+  subtotalLine: {width: '100%'},
   stepper: {flexDirection: 'row'},
   field: {flex: 1, flexDirection: 'row'},
   unfocusedField: {pointerEvents: 'box-only'},

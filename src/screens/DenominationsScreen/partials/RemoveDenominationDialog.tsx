@@ -26,10 +26,10 @@ export function RemoveDenominationDialog({faceValue, onClose}: RemoveDenominatio
     <ConfirmDialog
       isDestructive
       icon="trash-can-outline"
-      title={t('settings.denominations.remove.title', {
+      title={t('settings.denominations.remove.title')}
+      message={t('settings.denominations.remove.message', {
         denomination: describeDenomination(faceValue),
       })}
-      message={t('settings.denominations.remove.message')}
       confirmLabel={t('settings.denominations.remove.confirm')}
       isBusy={isLoading}
       error={error}

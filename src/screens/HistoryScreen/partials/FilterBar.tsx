@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {type ComponentRef, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 
@@ -22,6 +22,8 @@ export function FilterBar({history}: {history: HistoryScreenState}) {
   const {t} = useTranslation();
   const formatter = useFormatter();
   const [openFilterName, setOpenFilterName] = useState<FilterName | null>(null);
+  const lastOpenedNameRef = useRef<FilterName | null>(null);
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const {selection, fixedContainerId, containersQuery, updateSelection} = history;
   const containers = containersQuery.data ?? [];
   const closeSheet = () => setOpenFilterName(null);
@@ -31,6 +33,13 @@ export function FilterBar({history}: {history: HistoryScreenState}) {
     type: selection.type && t(`history.types.${selection.type}`),
     period: selection.period && describePeriod(selection.period, formatter, t),
   };
+
+  /** The period's chip is the last one, so a longer label extends past the screen's edge. */
+  function revealPeriodChip() {
+    if (lastOpenedNameRef.current === 'period' && selection.period !== null) {
+      scrollViewRef.current?.scrollToEnd({animated: false});
+    }
+  }
 
   function renderChip(filterName: FilterName) {
     const selectedLabel = selectedLabels[filterName];
@@ -44,6 +53,7 @@ export function FilterBar({history}: {history: HistoryScreenState}) {
         style={styles.chip}
         onPress={() => {
           Keyboard.dismiss();
+          lastOpenedNameRef.current = filterName;
           setOpenFilterName(filterName);
         }}
       />
@@ -53,10 +63,12 @@ export function FilterBar({history}: {history: HistoryScreenState}) {
   return (
     <View style={styles.bar}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}>
+        contentContainerStyle={styles.chips}
+        onContentSizeChange={revealPeriodChip}>
         {fixedContainerId === null && renderChip('container')}
         {renderChip('type')}
         {renderChip('period')}

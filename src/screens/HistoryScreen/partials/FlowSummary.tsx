@@ -62,7 +62,10 @@ export function FlowSummary({query, onClear}: FlowSummaryProps) {
       <View style={styles.error}>
         <ErrorNotice
           message={t('history.totals.failed')}
-          actions={[{label: t('common.retry'), onPress: query.refetch}]}
+          actions={[
+            {label: t('common.retry'), onPress: query.refetch},
+            {label: t('history.filters.clear'), onPress: onClear},
+          ]}
         />
       </View>
     );

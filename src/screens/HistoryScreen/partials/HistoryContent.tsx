@@ -24,6 +24,8 @@ export function HistoryContent({history, bottomPadding}: HistoryContentProps) {
   const {t} = useTranslation();
   const {selection, isFiltered, pagesQuery, updateSelection, clearSelection} = history;
   const isListShown = history.hasEntries && !pagesQuery.isError;
+  const isHistoryEmpty =
+    !history.hasEntries && !isFiltered && pagesQuery.isSuccess && !pagesQuery.isFetching;
 
   function renderPages(pages: HistoryPage[], containers: ContainerSummary[]) {
     if (!history.hasEntries && isFiltered) {
@@ -61,7 +63,7 @@ export function HistoryContent({history, bottomPadding}: HistoryContentProps) {
           />
         </View>
       )}
-      <FilterBar history={history} />
+      {!isHistoryEmpty && <FilterBar history={history} />}
       <QueryContent query={history.containersQuery}>
         {containers => (
           <QueryContent query={pagesQuery}>

@@ -31,7 +31,7 @@ function HistoryRowContent({entry, containers, viewedContainerId, onUndo}: Histo
   const navigation = useNavigation();
   const {formatAmount} = useFormatter();
   const isLargeText = useIsLargeText();
-  const {title, subtitle, signedAmount, accessibilityLabel} = useEntryText(
+  const {title, subtitle, hasAmount, signedAmount, accessibilityLabel} = useEntryText(
     entry,
     containers,
     viewedContainerId,
@@ -42,7 +42,7 @@ function HistoryRowContent({entry, containers, viewedContainerId, onUndo}: Histo
   const isStacked = isLargeText || amountText.length > MAX_INLINE_AMOUNT_LENGTH;
   const isAmountInUndoColumn = entry.isUndoable && !isStacked;
 
-  const amount = (
+  const amount = hasAmount && (
     <Amount
       {...signedAmount}
       size={17}

@@ -10,11 +10,10 @@ import {type Slice, toSlices} from '../mappers';
 import {useShareFormatter} from '../useShareFormatter';
 import type {ChartProps} from './chartProps';
 import {getFillColor, HIDDEN_FROM_SCREEN_READER} from './chartStyle';
-import {ChartTooltip} from './ChartTooltip';
 import {LegendSwatch} from './LegendSwatch';
 
 const OUTER_RADIUS = 53;
-const INNER_RADIUS = 32;
+const INNER_RADIUS = 28;
 // A thinner slice would disappear under the gaps on both of its sides.
 const MIN_SLICE_FRACTION = 0.02;
 
@@ -31,7 +30,7 @@ function getSliceColors(colors: Colors): Record<Slice['color'], string> {
   };
 }
 
-/** The legend is the chart's text alternative. */
+/** The legend is the chart's text alternative. Touching a slice highlights its row. */
 export function SharesChart({insights, selectedIndex, onSelect}: ChartProps) {
   const {t} = useTranslation();
   const colors = useColors();
@@ -49,7 +48,6 @@ export function SharesChart({insights, selectedIndex, onSelect}: ChartProps) {
     fraction: totalMinor / insights.totalMinor,
     color: getSliceColors(colors)[color],
   }));
-  const selectedSlice = selectedIndex === null ? undefined : slices[selectedIndex];
 
   return (
     <View style={styles.chart}>
@@ -75,20 +73,25 @@ export function SharesChart({insights, selectedIndex, onSelect}: ChartProps) {
             accessible
             role="group"
             aria-label={`${name}, ${amount}, ${percent}`}
-            style={styles.legendRow}>
+            style={[
+              styles.legendRow,
+              index === selectedIndex && {backgroundColor: colors.surfaceMuted},
+            ]}>
             <LegendSwatch color={getFillColor(color, index, selectedIndex)} />
-            <AppText variant="caption" style={styles.name}>
-              {name}
-            </AppText>
-            <AppText variant="caption" weight="semibold" style={styles.percent}>
+            <View style={styles.nameAndAmount}>
+              <AppText variant="caption" style={styles.text}>
+                {name}
+              </AppText>
+              <AppText variant="footnote" color="textSecondary" style={styles.text}>
+                {amount}
+              </AppText>
+            </View>
+            <AppText variant="caption" weight="semibold" align="right" style={styles.percent}>
               {percent}
             </AppText>
           </View>
         ))}
       </View>
-      {selectedSlice && (
-        <ChartTooltip title={selectedSlice.name} text={selectedSlice.amount} positionFraction={0} />
-      )}
     </View>
   );
 }
@@ -102,9 +105,25 @@ const styles = StyleSheet.create({
     rowGap: SPACING.gap,
     columnGap: SPACING.gutter,
   },
-  legend: {flex: 1, gap: 7},
+  legend: {flex: 1},
   fullWidthLegend: {minWidth: '100%'},
-  legendRow: {flexDirection: 'row', alignItems: 'center', gap: 7},
-  name: {flex: 1},
-  percent: {fontVariant: ['tabular-nums']},
+  legendRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: 7,
+    marginHorizontal: -8,
+    paddingHorizontal: 8,
+    paddingVertical: 3,
+    borderRadius: 10,
+  },
+  nameAndAmount: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 7,
+  },
+  text: {maxWidth: '100%'},
+  percent: {minWidth: 32, fontVariant: ['tabular-nums']},
 });

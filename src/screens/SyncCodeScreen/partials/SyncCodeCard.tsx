@@ -14,6 +14,9 @@ const MAX_FONT_SIZE = 24;
 const HORIZONTAL_INSET = 72;
 // Fits nearly every code on one line. A wider one wraps at a hyphen.
 const CODE_WIDTH_EM = 13.6;
+// Keeps two of the code's four groups on a line.
+const MAX_CODE_FONT_SCALE = 1.6;
+const LINE_HEIGHT_EM = 1.33;
 
 export function SyncCodeCard({connection}: {connection: SyncConnection}) {
   const {t} = useTranslation();
@@ -35,7 +38,12 @@ export function SyncCodeCard({connection}: {connection: SyncConnection}) {
 
   return (
     <HeroCard label={t('sync.code.label')}>
-      <AppText selectable weight="bold" color="onPrimary" style={[styles.code, {fontSize}]}>
+      <AppText
+        selectable
+        weight="bold"
+        color="onPrimary"
+        maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
+        style={[styles.code, {fontSize, lineHeight: fontSize * LINE_HEIGHT_EM}]}>
         {syncCode}
       </AppText>
       <Button
@@ -49,5 +57,5 @@ export function SyncCodeCard({connection}: {connection: SyncConnection}) {
 }
 
 const styles = StyleSheet.create({
-  code: {marginBottom: 8, lineHeight: 32},
+  code: {marginBottom: 8},
 });

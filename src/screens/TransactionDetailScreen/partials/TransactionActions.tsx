@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 
 import {AppText} from '@components/atoms/AppText';
 import {Button} from '@components/atoms/Button';
-import {TextButton} from '@components/atoms/TextButton';
 import {ButtonRow} from '@components/molecules/ButtonRow';
 import {UndoDialog} from '@components/organisms/UndoDialog';
 import type {TransactionDetail} from '@domain/history/history';
@@ -24,26 +23,29 @@ export function TransactionActions({transaction, containers}: TransactionActions
   const navigation = useNavigation();
   const {requestUndo, undoPrompt} = useUndoConfirmation(containers);
   const {undoBlocker} = transaction;
-  const reverseParams = getReverseParams(transaction, containers, t);
+  // Beside Undo, Reverse would read as a synonym.
+  const reverseParams = undoBlocker && getReverseParams(transaction, containers, t);
   const repeatParams = getRepeatParams(transaction, containers);
 
   return (
     <>
-      {undoBlocker === null && (
-        <TextButton
-          icon="undo-variant"
-          label={t('history.undo.detailAction')}
-          onPress={() => requestUndo(transaction)}
-        />
-      )}
       {undoBlocker !== null && undoBlocker.reason !== 'alreadyUndone' && (
         <AppText variant="caption" color="textSecondary" align="center">
           {t(`history.undo.blocked.${undoBlocker.reason}`, {
             containerName: getContainerName(undoBlocker.containerId, containers, t),
           })}
+          {reverseParams && ` ${t('history.detail.reverseHint')}`}
         </AppText>
       )}
       <ButtonRow>
+        {undoBlocker === null && (
+          <Button
+            variant="surface"
+            label={t('history.undo.action')}
+            aria-label={t('history.undo.detailAction')}
+            onPress={() => requestUndo(transaction)}
+          />
+        )}
         {reverseParams && <ReverseButton transaction={transaction} countParams={reverseParams} />}
         {repeatParams && (
           <Button
