@@ -73,6 +73,7 @@ test('transfer', async ({app, t, captureScreen}) => {
   await app.pressControl('radio', /^Groceries,/);
   await increaseQuantity(app, app.describeBill(5000));
   await fillQuantity(app, app.describeBill(1000), 8);
+  await captureScreen('count-transfer-keyboard');
   await closeKeyboard(app);
   await captureScreen('count-transfer-over-limit', {
     subject: getInvalidCell(app, t('count.cell.onlyAvailable', {quantity: 7})),

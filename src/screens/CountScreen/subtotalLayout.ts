@@ -1,5 +1,7 @@
 import {SPACING, TYPOGRAPHY} from '@theme';
 
+import {estimateWidthEm} from './estimateWidthEm';
+
 export const COLUMN_GAP = 8;
 
 // A cell's border and padding, and the gap after its badge.
@@ -8,9 +10,6 @@ const BADGE_INSET = 15;
 const MIN_BADGE_WIDTH = 50;
 const MIN_FONT_SIZE = 11;
 const MAX_FONT_SIZE = TYPOGRAPHY.label.fontSize;
-const CHARACTER_WIDTH_EM = 0.66;
-const SEPARATOR_WIDTH_EM = 0.28;
-const SEPARATORS = /[.,\s]/g;
 
 interface GridMetrics {
   windowWidth: number;
@@ -23,12 +22,6 @@ export interface SubtotalLayout {
   isSubtotalBelow: boolean;
   /** The width available to the subtotal, divided by the font scale. */
   subtotalWidth: number;
-}
-
-// An estimate avoids a second layout pass on each press of a stepper.
-function estimateWidthEm(text: string): number {
-  const characterCount = text.replace(SEPARATORS, '').length;
-  return characterCount * CHARACTER_WIDTH_EM + (text.length - characterCount) * SEPARATOR_WIDTH_EM;
 }
 
 /** Places the subtotal beside the badge if `subtotalText` fits there at the smallest font size. */

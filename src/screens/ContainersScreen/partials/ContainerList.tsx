@@ -37,6 +37,7 @@ function ContainerListContent({containers, onMove}: ContainerListProps) {
         data={containers}
         keyExtractor={container => container.id}
         contentContainerStyle={styles.content}
+        shouldUpdateActiveItem
         cellAnimations={CELL_ANIMATIONS}
         ListHeaderComponent={
           <View style={styles.notices}>

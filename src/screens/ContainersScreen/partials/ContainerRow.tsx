@@ -1,7 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type AccessibilityActionEvent, AccessibilityInfo, Pressable, View} from 'react-native';
+import {
+  type AccessibilityActionEvent,
+  AccessibilityInfo,
+  Pressable,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {useIsActive, useReorderableDrag} from 'react-native-reorderable-list';
 
 import {Amount} from '@components/atoms/Amount';
@@ -17,8 +23,8 @@ import {useFormatter} from '@i18n/FormatterContext';
 import {createStylesHook, RADIUS, SHADOWS, SIZES, SPACING, useIsLargeText} from '@theme';
 
 const HANDLE_WIDTH = 34;
-// A longer amount goes below the name instead of beside it.
-const MAX_INLINE_AMOUNT_LENGTH = 12;
+// Allows 10 characters beside the name at 320 points. A longer amount goes below the name.
+const WINDOW_WIDTH_PER_AMOUNT_CHARACTER = 32;
 
 interface ContainerRowProps {
   container: ContainerSummary;
@@ -33,12 +39,13 @@ function ContainerRowContent({container, index, rowCount, onMove}: ContainerRowP
   const navigation = useNavigation();
   const {describeAmount, formatAmount} = useFormatter();
   const isLargeText = useIsLargeText();
+  const maxInlineLength = useWindowDimensions().width / WINDOW_WIDTH_PER_AMOUNT_CHARACTER;
   const startDrag = useReorderableDrag();
   const isDragged = useIsActive();
   const goal = useGoalProgress(container);
 
   const amountText = formatAmount(container.totalMinor, container.currencyCode);
-  const isInline = !isLargeText && amountText.length <= MAX_INLINE_AMOUNT_LENGTH;
+  const isInline = !isLargeText && amountText.length <= maxInlineLength;
   const totals = listCurrencyTotals(container);
   const status = container.hasShortfall ? t('containers.needsRecount') : goal?.label;
   const labelParts = [

@@ -5,19 +5,15 @@ import {AppTextInput} from '@components/atoms/AppTextInput';
 import {useOverlayAutoFocus} from '@components/useOverlayAutoFocus';
 import {getNarrowSymbol} from '@domain/money/formatMoney';
 import {MAX_AMOUNT_TEXT_LENGTH} from '@domain/money/parseMoney';
+import {useFormatter} from '@i18n/FormatterContext';
 import {createStylesHook, FONTS} from '@theme';
+
+import {estimateWidthEm} from '../estimateWidthEm';
 
 const MAX_FONT_SIZE = 44;
 const MAX_WIDTH_FRACTION = 0.8;
-const DIGIT_WIDTH_EM = 0.68;
-const SEPARATOR_WIDTH_EM = 0.32;
-const CURSOR_WIDTH = 4;
+const CURSOR_WIDTH = 8;
 const PLACEHOLDER = '0';
-
-function estimateWidthEm(text: string): number {
-  const separatorCount = text.match(/[.,]/g)?.length ?? 0;
-  return (text.length - separatorCount) * DIGIT_WIDTH_EM + separatorCount * SEPARATOR_WIDTH_EM;
-}
 
 interface HeroAmountFieldProps extends TextInputProps {
   currencyCode: string;
@@ -28,9 +24,11 @@ interface HeroAmountFieldProps extends TextInputProps {
 export function HeroAmountField({currencyCode, value, ...inputProps}: HeroAmountFieldProps) {
   const styles = useStyles();
   const inputRef = useOverlayAutoFocus();
+  const {formatAmount} = useFormatter();
   const maxWidth = useWindowDimensions().width * MAX_WIDTH_FRACTION;
 
   const symbol = getNarrowSymbol(currencyCode);
+  const isSymbolLast = /^\p{Nd}/u.test(formatAmount(0, currencyCode, {isAlwaysVisible: true}));
   const textWidthEm = estimateWidthEm(value || PLACEHOLDER);
   const fontSize = Math.min(MAX_FONT_SIZE, maxWidth / (textWidthEm + symbol.length));
 
@@ -38,7 +36,7 @@ export function HeroAmountField({currencyCode, value, ...inputProps}: HeroAmount
     <Pressable
       accessible={false}
       tabIndex={-1}
-      style={styles.field}
+      style={[styles.field, isSymbolLast && styles.symbolLast]}
       onPress={() => inputRef.current?.focus()}>
       <AppText
         aria-hidden
@@ -64,6 +62,7 @@ export function HeroAmountField({currencyCode, value, ...inputProps}: HeroAmount
 
 const useStyles = createStylesHook(colors => ({
   field: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 2},
+  symbolLast: {flexDirection: 'row-reverse'},
   symbol: {lineHeight: 60},
   input: {
     height: 60,

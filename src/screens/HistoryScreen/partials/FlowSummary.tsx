@@ -17,10 +17,17 @@ function FlowTotalRow({total}: {total: FlowTotal}) {
   const {describeAmount} = useFormatter();
   const isLargeText = useIsLargeText();
   const {currencyCode, inflowMinor, outflowMinor} = total;
+  const amounts = {inflow: inflowMinor, outflow: -outflowMinor, net: inflowMinor - outflowMinor};
+  const describeFlow = (amountMinor: number) =>
+    describeAmount(amountMinor, currencyCode, {hasPlusSign: true});
+  const maxLength = Math.max(...Object.values(amounts).map(amount => describeFlow(amount).length));
 
-  function renderFigure(name: 'inflow' | 'outflow' | 'net', amountMinor: number, color: ColorName) {
+  function renderFigure(name: keyof typeof amounts, color: ColorName) {
+    const amountMinor = amounts[name];
     const label = t(`history.totals.${name}`);
-    const amountText = describeAmount(amountMinor, currencyCode, {hasPlusSign: true});
+    const amountText = describeFlow(amountMinor);
+    // A width in proportion to the text's length shrinks the three figures alike.
+    const maxWidthFraction = ((isLargeText ? 0.75 : 0.23) * amountText.length) / maxLength;
     return (
       <View accessible role="group" aria-label={`${label}: ${amountText}`} style={styles.figure}>
         <AppText variant="caption" color="textSecondary">
@@ -32,7 +39,7 @@ function FlowTotalRow({total}: {total: FlowTotal}) {
           currencyCode={currencyCode}
           size={17}
           color={amountMinor === 0 ? 'text' : color}
-          maxWidthFraction={isLargeText ? 0.75 : 0.25}
+          maxWidthFraction={maxWidthFraction}
         />
       </View>
     );
@@ -40,9 +47,9 @@ function FlowTotalRow({total}: {total: FlowTotal}) {
 
   return (
     <View style={styles.figures}>
-      {renderFigure('inflow', inflowMinor, 'positive')}
-      {renderFigure('outflow', -outflowMinor, 'negative')}
-      {renderFigure('net', inflowMinor - outflowMinor, 'text')}
+      {renderFigure('inflow', 'positive')}
+      {renderFigure('outflow', 'negative')}
+      {renderFigure('net', 'text')}
     </View>
   );
 }

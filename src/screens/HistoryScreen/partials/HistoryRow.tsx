@@ -66,7 +66,7 @@ function HistoryRowContent({entry, containers, viewedContainerId, onUndo}: Histo
             <AppText
               weight="semibold"
               color={textColor}
-              numberOfLines={isLargeText ? 2 : 1}
+              numberOfLines={isLargeText || entry.note === null ? 2 : 1}
               style={entry.undone && styles.struckThrough}>
               {title}
             </AppText>

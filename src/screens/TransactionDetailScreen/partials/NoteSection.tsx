@@ -10,12 +10,13 @@ import {ListCard} from '@components/molecules/ListCard';
 import {Section} from '@components/molecules/Section';
 import {TextField} from '@components/molecules/TextField';
 import {MAX_NOTE_LENGTH} from '@domain/ledger/transaction';
-import {SIZES, SPACING} from '@theme';
+import {SIZES, SPACING, useIsLargeText} from '@theme';
 
 import type {NoteEditor} from '../useNoteEditor';
 
 export function NoteSection({note, editor}: {note: string | null; editor: NoteEditor}) {
   const {t} = useTranslation();
+  const isStacked = useIsLargeText();
   const {draftNote} = editor;
 
   if (draftNote !== null) {
@@ -44,8 +45,8 @@ export function NoteSection({note, editor}: {note: string | null; editor: NoteEd
           />
         </ListCard>
       ) : (
-        <Card style={styles.card}>
-          <AppText selectable style={styles.note}>
+        <Card style={[styles.card, !isStacked && styles.sideBySide]}>
+          <AppText selectable style={!isStacked && styles.note}>
             {note}
           </AppText>
           <TextButton
@@ -73,6 +74,7 @@ export function NoteActions({editor}: {editor: NoteEditor}) {
 const styles = StyleSheet.create({
   input: {minHeight: 92, maxHeight: 136, textAlignVertical: 'top'},
   addButton: {minHeight: SIZES.control, justifyContent: 'flex-start'},
-  card: {flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.gap},
+  card: {alignItems: 'flex-start', gap: SPACING.gap},
+  sideBySide: {flexDirection: 'row'},
   note: {flex: 1},
 });
