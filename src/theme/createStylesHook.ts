@@ -1,18 +1,17 @@
-import {useContext} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {type Colors, DARK_COLORS, LIGHT_COLORS} from './colors';
-import {ThemeContext} from './ThemeContext';
+import type {Colors} from './colors';
+import {useColors} from './ThemeContext';
 
-/** Builds a style sheet once per theme, and returns the hook that selects the current one. */
+/** Returns a hook for the current theme's style sheet, which it builds on first use. */
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   createStyles: (colors: Colors) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const stylesByScheme = {
-    light: StyleSheet.create(createStyles(LIGHT_COLORS)),
-    dark: StyleSheet.create(createStyles(DARK_COLORS)),
-  };
+  const stylesByColors = new Map<Colors, Styles>();
   return function useStyles() {
-    return stylesByScheme[useContext(ThemeContext)];
+    const colors = useColors();
+    const styles = stylesByColors.get(colors) ?? StyleSheet.create(createStyles(colors));
+    stylesByColors.set(colors, styles);
+    return styles;
   };
 }

@@ -1,4 +1,4 @@
-import type {TextStyle} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 /** Each weight is a font file of its own, so styles set `fontFamily` and never `fontWeight`. */
 export const FONTS = {
@@ -10,7 +10,7 @@ export const FONTS = {
 
 export type FontWeight = keyof typeof FONTS;
 
-export const TYPOGRAPHY = {
+export const TYPOGRAPHY = StyleSheet.create({
   largeTitle: {fontFamily: FONTS.bold, fontSize: 30, lineHeight: 36, letterSpacing: -0.6},
   title: {fontFamily: FONTS.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3},
   section: {fontFamily: FONTS.bold, fontSize: 18, lineHeight: 24, letterSpacing: -0.2},
@@ -26,7 +26,7 @@ export const TYPOGRAPHY = {
     letterSpacing: 0.7,
     textTransform: 'uppercase',
   },
-} satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
