@@ -32,7 +32,8 @@ export function createSetupFormSchema(mode: SetupMode, isHttpsRequired: boolean)
     const {syncKey, confirmation} = fields;
     if (isSecretTooShort(syncKey)) {
       addIssue('syncKey', 'syncKeyTooShort');
-    } else if (mode === 'start' && !areSecretsEqual(syncKey, confirmation)) {
+    }
+    if (mode === 'start' && !areSecretsEqual(syncKey, confirmation)) {
       addIssue('confirmation', 'syncKeyMismatch');
     }
 
