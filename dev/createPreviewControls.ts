@@ -65,8 +65,13 @@ export function createPreviewControls(platform: PreviewPlatform) {
     };
   }
 
-  function sendToBackground(durationSeconds: number) {
+  function enterBackground() {
     platform.appLifecycle.emitEvent('background');
+  }
+
+  /** Returns to the foreground with the clock advanced. */
+  function sendToBackground(durationSeconds: number) {
+    enterBackground();
     platform.clock.advanceTime(durationSeconds * 1000);
     platform.appLifecycle.emitEvent('active');
   }
@@ -97,6 +102,20 @@ export function createPreviewControls(platform: PreviewPlatform) {
     };
   }
 
+  /** Reports every share as cancelled, as Android can do for a completed one. */
+  function disableShareConfirmation() {
+    platform.fileAccess.shareFile = async () => false;
+  }
+
+  /** Picks a file whose read stays pending until a reload. */
+  function suspendFileRead() {
+    platform.fileAccess.pickFile = async () => ({
+      name: 'backup.json',
+      sizeBytes: 1,
+      readBytes: () => new Promise(() => {}),
+    });
+  }
+
   return {
     resetDevice,
     loadLedger,
@@ -104,10 +123,13 @@ export function createPreviewControls(platform: PreviewPlatform) {
     loseDatabaseKey,
     setSchemaVersion,
     failRendering,
+    enterBackground,
     sendToBackground,
     setAirplaneMode,
     configureAuthenticator,
     failStatements,
     suspendStatements,
+    disableShareConfirmation,
+    suspendFileRead,
   };
 }

@@ -30,6 +30,11 @@ test('export', async ({app, t, captureScreen}) => {
   await submitNewPassphrase(app);
   await app.getButton(t('common.saveFile')).waitFor();
   await captureScreen('backup-export-ready');
+  await app.callControl('disableShareConfirmation');
+  await app.pressButton(t('common.share'));
+  await captureScreen('backup-export-unconfirmed', {
+    subject: app.getText(t('backup.export.unconfirmedTitle')),
+  });
   await app.pressButton(t('common.back'));
   await captureScreen('backup-export-leave');
 });
@@ -46,6 +51,14 @@ test('export without containers', async ({app, captureScreen}) => {
   await app.launch();
   await openExport(app);
   await captureScreen('backup-export-empty');
+});
+
+test('import while reading the file', async ({app, t, captureScreen}) => {
+  await app.launch();
+  await openImport(app);
+  await app.callControl('suspendFileRead');
+  await app.pressButton(t('backup.import.choose'));
+  await captureScreen('backup-import-reading', {isBusy: true});
 });
 
 test('import', async ({app, t, captureScreen}) => {

@@ -25,6 +25,14 @@ test('PIN lock', async ({app, t, captureScreen}) => {
   await captureScreen('lock-pin-forgot');
 });
 
+test('privacy cover', async ({app, captureScreen}) => {
+  await app.launchWithLedger(PIN_LOCKED_LEDGER);
+  await submitPin(app, PIN);
+  await app.getText('Safe').waitFor();
+  await app.callControl('enterBackground');
+  await captureScreen('lock-privacy-cover');
+});
+
 test('PIN lock on a full disk', async ({app, captureScreen}) => {
   await app.launchWithLedger(PIN_LOCKED_LEDGER);
   await app.callControl('failStatements', 'COMMIT', DISK_FULL_MESSAGE);
