@@ -1,6 +1,7 @@
 import type {Database} from '@db/Database';
 import {selectRecordCounts} from '@db/queries/backupQueries';
 import {selectLiveContainers} from '@db/queries/containerQueries';
+import {deleteAllDeletionNotices} from '@db/queries/deletionNoticeQueries';
 import {selectAllDenominations} from '@db/queries/denominationQueries';
 import {deleteAllRecords} from '@db/queries/ledgerQueries';
 import {upsertSyncState} from '@db/queries/syncStateQueries';
@@ -106,6 +107,7 @@ export class BackupImportService {
       case 'local':
         return this.database.write(async executor => {
           await deleteAllRecords(executor);
+          await deleteAllDeletionNotices(executor);
           await insertBackupContents(executor, contents, this.platform, onProgress);
         });
     }
@@ -127,6 +129,7 @@ export class BackupImportService {
         nowMs,
       );
       await deleteContainers(executor, await selectLiveContainers(executor), nowMs);
+      await deleteAllDeletionNotices(executor);
       await insertBackupContents(executor, {...contents, denominations}, this.platform, onProgress);
       // Deletions that stayed on a paused device would later remove entries added in the meantime.
       await upsertSyncState(executor, {isEnabled: true});

@@ -1,5 +1,4 @@
 import {upsertContainers} from '@db/queries/containerQueries';
-import {deleteAllDeletionNotices} from '@db/queries/deletionNoticeQueries';
 import {upsertDenominations} from '@db/queries/denominationQueries';
 import {rebuildAllHoldings, selectContainerTotals} from '@db/queries/holdingQueries';
 import {upsertSettings} from '@db/queries/settingsQueries';
@@ -47,6 +46,5 @@ export async function insertBackupContents(
   await assertSafeTotals(executor);
   // The imported file is the latest export of these records, and `lastCount` has a replaced id.
   await upsertSettings(executor, {lastExportAt: contents.exportedAt, lastCount: null});
-  await deleteAllDeletionNotices(executor);
   onProgress?.(1);
 }
