@@ -107,12 +107,12 @@ export function createPreviewControls(platform: PreviewPlatform) {
     platform.fileAccess.shareFile = async () => false;
   }
 
-  /** Picks a file whose read stays pending until a reload. */
+  /** Picks a file whose read stops halfway until a reload. */
   function suspendFileRead() {
     platform.fileAccess.pickFile = async () => ({
       name: 'backup.json',
       sizeBytes: 1,
-      readBytes: () => new Promise(() => {}),
+      readBytes: onProgress => new Promise(() => onProgress?.(0.5)),
     });
   }
 
