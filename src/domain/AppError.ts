@@ -24,3 +24,9 @@ export function toErrorPayload(error: unknown): ErrorPayload {
   }
   return {code: 'unexpected', message: getErrorMessage(error)};
 }
+
+/** The `code` of an error payload, or 'unexpected' for a value that has none. */
+export function getErrorCode(error: unknown): string {
+  const hasCode = typeof error === 'object' && error !== null && 'code' in error;
+  return hasCode ? String(error.code) : 'unexpected';
+}

@@ -1,14 +1,11 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
+import {getErrorCode} from '@domain/AppError';
 import {translateError} from '@i18n/translateError';
 
 import {Button} from '../atoms/Button';
 import {EmptyState} from './EmptyState';
-
-function getErrorCode(error: unknown): unknown {
-  return typeof error === 'object' && error !== null && 'code' in error ? error.code : 'unexpected';
-}
 
 /** A retry cannot load a deleted record, and the screens below this one may show it too. */
 function NotFoundState({error}: {error: unknown}) {
